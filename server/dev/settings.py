@@ -1,0 +1,19 @@
+from base64 import b64encode
+from pathlib import Path
+
+from loadstamp.settings import Settings
+
+DEV_SIGNING_KEY = b64encode(b"loadstamp-dev-signing-key-000000").decode()
+
+
+def create_dev_settings(database_url: str, public_url: str, data_directory: Path) -> Settings:
+    """Create settings with fixed keys, which must never protect real data."""
+    return Settings(
+        database_url=database_url,
+        public_url=public_url,
+        photo_directory=data_directory / "photos",
+        invoice_directory=data_directory / "invoices",
+        secret_key="loadstamp-dev-secret-key-for-local-use-only",
+        signing_keys={"dev": DEV_SIGNING_KEY},
+        signing_key_id="dev",
+    )

@@ -1,0 +1,49 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from loadstamp.auth.tokens import encode_session_token
+from loadstamp.authorization import is_live_session
+from loadstamp.clock import get_now
+from loadstamp.errors import ForbiddenError, UnauthenticatedError
+from loadstamp.models.accounts import AuthSession, User
+from loadstamp.settings import Settings
+
+LATE_UPLOAD_PERIOD = timedelta(days=7)
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+
+async def create_session_token(db: AsyncSession, settings: Settings, user: User) -> str:
+    session = AuthSession(user_id=user.id)
+    db.add(session)
+    await db.flush()
+    return encode_session_token(settings, session.id)
+
+
+async def authenticate_session(
+    db: AsyncSession, session_id: UUID, *, allow_late_upload: bool = False
+) -> User:
+    """Return the session's user.
+
+    With `allow_late_upload`, a user removed within LATE_UPLOAD_PERIOD is also accepted.
+    """
+    query = (
+        select(AuthSession, User).join(User).where(AuthSession.id == session_id, is_live_session())
+    )
+    row = (await db.execute(query)).one_or_none()
+    if row is None:
+        raise UnauthenticatedError("unauthenticated", "The session is revoked or expired.")
+    session, user = row
+    now = get_now()
+    if user.deletion_requested_at is not None:
+        raise ForbiddenError("account_deleted", "The user requested data deletion.")
+    if user.removed_at is not None and not (
+        allow_late_upload and now - user.removed_at < LATE_UPLOAD_PERIOD
+    ):
+        raise UnauthenticatedError("account_removed", "The user was removed from the company.")
+    if now - session.last_used_at > LAST_USED_RESOLUTION:
+        session.last_used_at = now
+        await db.commit()
+    return user

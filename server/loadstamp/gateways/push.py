@@ -1,0 +1,28 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Protocol
+from uuid import UUID
+
+from loadstamp.models.notifications import SubjectType
+
+
+@dataclass(frozen=True)
+class Subject:
+    """The record that a tap on a notification opens."""
+
+    type: SubjectType
+    id: UUID
+
+
+class PushGateway(Protocol):
+    async def register(self, user_id: UUID, device_token: str) -> None: ...
+
+    async def send(
+        self,
+        user_ids: Sequence[UUID],
+        title: str,
+        body: str,
+        *,
+        subject: Subject,
+        urgent: bool = False,
+    ) -> None: ...

@@ -1,0 +1,18 @@
+from alembic import command
+
+from dev.databases import create_alembic_config
+
+
+def test_migrations_match_the_models(database_url):
+    # `command.check` raises when autogeneration finds a difference.
+    assert command.check(create_alembic_config(database_url)) is None
+
+
+async def test_reply_echoes_the_operation_id(client):
+    response = await client.get("/health", headers={"Operation-Id": "operation-1"})
+    assert response.headers["Operation-Id"] == "operation-1"
+
+
+async def test_request_without_a_token_gets_an_error_body(client):
+    response = await client.get("/me")
+    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
