@@ -8,6 +8,7 @@ from loadstamp.auth.router import router as auth_router
 from loadstamp.broadcasts.router import router as broadcasts_router
 from loadstamp.context import Gateways, closing_context, create_context
 from loadstamp.dispatch.router import router as dispatch_router
+from loadstamp.driver.router import router as driver_router
 from loadstamp.errors import ErrorBody, add_error_handlers
 from loadstamp.fleets.router import router as fleets_router
 from loadstamp.health import router as health_router
@@ -34,6 +35,7 @@ ROUTERS = (
     projects_router,
     fleets_router,
     dispatch_router,
+    driver_router,
     invoices_router,
     reports_router,
     broadcasts_router,

@@ -1,0 +1,5 @@
+import type { LocationService } from '@/services/location/types';
+
+export function createPreviewLocation(): LocationService {
+  return { getCurrentPosition: async () => null };
+}

@@ -1,0 +1,5 @@
+import type { PushService } from '@/services/push/types';
+
+export function createPreviewPush(): PushService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { driver as english } from '../en/driver';
+
+export const driver: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { fleets as english } from '../en/fleets';
+
+export const fleets: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import { FleetDetailScreen } from '@/screens/Fleets/FleetDetailScreen';
+
+export const fleetRoutes = {
+  FleetDetail: { screen: FleetDetailScreen, linking: 'fleets/:fleetLinkId' },
+};

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/shared/Screen';
+
+export function DriverHomeScreen() {
+  return (
+    <Screen isTopLevel title="DriverHome">
+      {null}
+    </Screen>
+  );
+}

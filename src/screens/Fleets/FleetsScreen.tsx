@@ -1,0 +1,9 @@
+import { Screen } from '@/components/shared/Screen';
+
+export function FleetsScreen() {
+  return (
+    <Screen isTopLevel title="Fleets">
+      {null}
+    </Screen>
+  );
+}

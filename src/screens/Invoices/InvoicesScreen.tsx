@@ -1,0 +1,9 @@
+import { Screen } from '@/components/shared/Screen';
+
+export function InvoicesScreen() {
+  return (
+    <Screen isTopLevel title="Invoices">
+      {null}
+    </Screen>
+  );
+}

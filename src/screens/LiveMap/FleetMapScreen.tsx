@@ -1,0 +1,9 @@
+import { Screen } from '@/components/shared/Screen';
+
+export function FleetMapScreen() {
+  return (
+    <Screen isTopLevel title="FleetMap">
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { PhotoService } from './types';
+
+export function createDevicePhotos(): PhotoService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushService } from './types';
+
+export function createDevicePush(): PushService {
+  return {};
+}

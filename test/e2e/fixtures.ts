@@ -1,0 +1,81 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+
+import { startDevServer } from '../support/processes';
+import type { Account } from '../support/scenario';
+
+// Messages of the browser and of libraries, which our code cannot prevent.
+const FOREIGN_MESSAGES = [
+  /Failed to load resource/,
+  /WebSocket connection to .* failed/,
+  /GL Driver Message/,
+  /\[Reanimated\] Couldn't load entering\/exiting animation/,
+  /props\.pointerEvents is deprecated/,
+  /"shadow\*" style props are deprecated/,
+];
+
+/** Opens the app in its own browser context, signed in as `account` unless that is null. */
+type OpenApp = (
+  account: Account | null,
+  path?: string,
+  options?: BrowserContextOptions,
+) => Promise<Page>;
+
+export const test = base.extend<{ openApp: OpenApp }, { apiUrl: string; serverFlags: string[] }>({
+  serverFlags: [['--temporary'], { scope: 'worker', option: true }],
+
+  apiUrl: [
+    async ({ serverFlags }, use) => {
+      const server = await startDevServer({ flags: serverFlags });
+      await use(server.url);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 240_000 },
+  ],
+
+  async openApp({ browser, apiUrl }, use) {
+    const contexts: BrowserContext[] = [];
+    const loggedProblems: string[] = [];
+
+    await use(async (account, path = '/', options = {}) => {
+      const origin = process.env.PREVIEW_URL ?? '';
+      const items = {
+        'dev.apiUrl': apiUrl,
+        'dev.hideControls': 'true',
+        ...(account && {
+          'session.token': account.token,
+          'session.user': JSON.stringify(account.user),
+        }),
+      };
+      const localStorage = Object.entries(items).map(([name, value]) => ({ name, value }));
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin, localStorage }] },
+        ...options,
+      });
+      contexts.push(context);
+      // Metro's sockets would reload the page when a file changes or the network returns.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
+
+      const page = await context.newPage();
+      page.on('pageerror', (error) => loggedProblems.push(String(error.stack)));
+      page.on('console', (message) => {
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (isProblem && !FOREIGN_MESSAGES.some((pattern) => pattern.test(message.text()))) {
+          loggedProblems.push(message.text());
+        }
+      });
+      await page.goto(origin + path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(loggedProblems).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,5 @@
+import type { LocationService } from '@/services/location/types';
+
+export function createFakeLocation(): LocationService {
+  return { getCurrentPosition: async () => null };
+}

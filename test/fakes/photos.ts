@@ -1,0 +1,5 @@
+import type { PhotoService } from '@/services/photos/types';
+
+export function createFakePhotos(): PhotoService {
+  return {};
+}
