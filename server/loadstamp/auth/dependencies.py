@@ -6,7 +6,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from loadstamp.auth.sessions import authenticate_session
-from loadstamp.auth.tokens import decode_session_token
+from loadstamp.auth.tokens import decode_session_token, decode_sign_up_token
 from loadstamp.authorization import CONTRACTOR_ROLES, require_role
 from loadstamp.dependencies import Context, Database
 from loadstamp.errors import UnauthenticatedError
@@ -31,6 +31,14 @@ async def get_session_id(context: Context, token: BearerToken) -> UUID:
 
 
 SessionId = Annotated[UUID, Depends(get_session_id)]
+
+
+async def get_verified_email(context: Context, token: BearerToken) -> str:
+    return decode_sign_up_token(context.settings, token)
+
+
+# The email of a sign-up token, whose holder has no account yet.
+VerifiedEmail = Annotated[str, Depends(get_verified_email)]
 
 
 async def get_current_user(db: Database, session_id: SessionId) -> User:
@@ -59,4 +67,5 @@ def create_role_guard(*roles: Role) -> Callable[[User], Awaitable[User]]:
 Manager = Annotated[User, Depends(create_role_guard(Role.MANAGER))]
 Reviewer = Annotated[User, Depends(create_role_guard(*CONTRACTOR_ROLES))]
 Dispatcher = Annotated[User, Depends(create_role_guard(Role.DISPATCHER))]
+Administrator = Annotated[User, Depends(create_role_guard(Role.MANAGER, Role.DISPATCHER))]
 OfficeUser = Annotated[User, Depends(create_role_guard(*CONTRACTOR_ROLES, Role.DISPATCHER))]

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.auth.tokens import encode_session_token
@@ -22,6 +22,19 @@ async def create_session_token(db: AsyncSession, settings: Settings, user: User)
     return encode_session_token(settings, session.id)
 
 
+async def revoke_sessions(db: AsyncSession, condition: ColumnElement[bool]) -> None:
+    await db.execute(
+        update(AuthSession)
+        .where(condition, AuthSession.revoked_at.is_(None))
+        .values(revoked_at=get_now())
+    )
+
+
+def refuse_deleted_user(user: User) -> None:
+    if user.deletion_requested_at is not None:
+        raise ForbiddenError("account_deleted", "The user requested data deletion.")
+
+
 async def authenticate_session(
     db: AsyncSession, session_id: UUID, *, allow_late_upload: bool = False
 ) -> User:
@@ -37,8 +50,7 @@ async def authenticate_session(
         raise UnauthenticatedError("unauthenticated", "The session is revoked or expired.")
     session, user = row
     now = get_now()
-    if user.deletion_requested_at is not None:
-        raise ForbiddenError("account_deleted", "The user requested data deletion.")
+    refuse_deleted_user(user)
     if user.removed_at is not None and not (
         allow_late_upload and now - user.removed_at < LATE_UPLOAD_PERIOD
     ):

@@ -1,13 +1,17 @@
 import hmac
+from datetime import timedelta
 from uuid import UUID
 
 import jwt
 
+from loadstamp.clock import get_now
 from loadstamp.errors import UnauthenticatedError
 from loadstamp.settings import Settings
 
 ALGORITHM = "HS256"
 SESSION_AUDIENCE = "session"
+SIGN_UP_AUDIENCE = "sign-up"
+SIGN_UP_TOKEN_LIFETIME = timedelta(hours=1)
 
 
 def compute_keyed_hash(settings: Settings, value: str) -> str:
@@ -24,10 +28,25 @@ def encode_session_token(settings: Settings, session_id: UUID) -> str:
     return jwt.encode(claims, load_token_key(settings), ALGORITHM)
 
 
+def encode_sign_up_token(settings: Settings, email: str) -> str:
+    claims = {"aud": SIGN_UP_AUDIENCE, "sub": email, "exp": get_now() + SIGN_UP_TOKEN_LIFETIME}
+    return jwt.encode(claims, load_token_key(settings), ALGORITHM)
+
+
+def decode_subject(settings: Settings, token: str, audience: str) -> str:
+    try:
+        claims = jwt.decode(token, load_token_key(settings), [ALGORITHM], audience=audience)
+    except jwt.InvalidTokenError as error:
+        message = f"The bearer token is not a valid {audience} token."
+        raise UnauthenticatedError("unauthenticated", message) from error
+    return str(claims["sub"])
+
+
 def decode_session_token(settings: Settings, token: str) -> UUID:
     """Return the id of the session that `token` names."""
-    try:
-        claims = jwt.decode(token, load_token_key(settings), [ALGORITHM], audience=SESSION_AUDIENCE)
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("unauthenticated", "The bearer token is invalid.") from error
-    return UUID(claims["sub"])
+    return UUID(decode_subject(settings, token, SESSION_AUDIENCE))
+
+
+def decode_sign_up_token(settings: Settings, token: str) -> str:
+    """Return the verified email that `token` names."""
+    return decode_subject(settings, token, SIGN_UP_AUDIENCE)

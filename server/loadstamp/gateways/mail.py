@@ -10,5 +10,10 @@ class Mail:
     html: str
 
 
+class MailError(Exception):
+    """The mail server could not be reached, or it refused the mail."""
+
+
 class Mailer(Protocol):
-    async def send(self, mail: Mail) -> None: ...
+    async def send(self, mail: Mail) -> None:
+        """Hand `mail` to the mail server. Raises MailError."""

@@ -85,9 +85,10 @@ class Invite(Entity):
     # The inviting company. A fleet invite also has `fleet_link_id`.
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     fleet_link_id: Mapped[UUID | None] = mapped_column(ForeignKey("fleet_links.id"), index=True)
-    email: Mapped[str]
+    email: Mapped[str] = mapped_column(index=True)
     role: Mapped[Role]
     code: Mapped[str] = mapped_column(unique=True)
+    resend_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]
     redeemed_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]

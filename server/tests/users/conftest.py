@@ -1,0 +1,3 @@
+from tests.sign_in import visitor
+
+__all__ = ["visitor"]
