@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from loadstamp.models.base import Base, Entity
@@ -64,6 +64,15 @@ class Rate(Entity):
 
 class Truck(Entity):
     __tablename__ = "trucks"
+    __table_args__ = (
+        Index(
+            "uq_trucks_current_number",
+            "fleet_company_id",
+            text("lower(number)"),
+            unique=True,
+            postgresql_where=text("archived_at IS NULL"),
+        ),
+    )
 
     fleet_company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     number: Mapped[str]

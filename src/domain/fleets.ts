@@ -1,0 +1,48 @@
+import * as z from 'zod/mini';
+
+import type { Schemas } from '@/services/api/client';
+
+import { formatHundredths, parseHundredths } from './decimals';
+import { createTextSchema, emailSchema, nameSchema } from './fieldSchemas';
+
+export const TRUCK_TYPES = ['tandem', 'triaxle', 'semi_end', 'side_dump'] as const;
+export const RATE_BASES = ['per_load', 'per_ton', 'per_hour'] as const;
+export const MAX_TRUCK_LABEL_LENGTH = 20;
+
+const MAX_CAPACITY_HUNDREDTHS = 400 * 100;
+const MAX_RATE_CENTS = 10_000_000;
+
+/** Whether the fleet can be sent requests for the project. */
+export function isHaulingOn(link: Schemas['FleetLinkOut'], projectId: string): boolean {
+  return link.status === 'active' && link.projectIds.includes(projectId);
+}
+
+/** Parses a typed number into hundredths from 1 to `max`. */
+function createHundredthsSchema(max: number, message: string) {
+  return z.pipe(
+    z.pipe(z.string(), z.transform(parseHundredths)),
+    z.number(message).check(z.positive(message), z.lte(max, message)),
+  );
+}
+
+export const truckSchema = z.object({
+  number: createTextSchema(MAX_TRUCK_LABEL_LENGTH),
+  plate: createTextSchema(MAX_TRUCK_LABEL_LENGTH),
+  type: z.enum(TRUCK_TYPES),
+  capacityTons: z.pipe(
+    createHundredthsSchema(MAX_CAPACITY_HUNDREDTHS, 'fleets.truck.invalidCapacity'),
+    z.transform(formatHundredths),
+  ),
+});
+
+export const rateSchema = z.object({
+  basis: z.enum(RATE_BASES),
+  amountCents: createHundredthsSchema(MAX_RATE_CENTS, 'fleets.rate.invalidAmount'),
+  effectiveDate: z.nullable(z.string()),
+});
+
+export const fleetInviteSchema = z.object({
+  companyName: nameSchema,
+  dispatcherEmail: emailSchema,
+  projectIds: z.array(z.string()),
+});
