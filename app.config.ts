@@ -16,7 +16,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: `${__dirname}/assets/icon.png`,
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // Lets an urgent message through a Focus mode, such as Driving.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -40,6 +44,8 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission: LOCATION_USAGE,
         locationAlwaysAndWhenInUsePermission: LOCATION_USAGE,
+        locationAlwaysPermission: LOCATION_USAGE,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -49,12 +55,13 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission: 'Loadstamp uses the camera to add a photo to a load ticket.',
+        photosPermission: 'Loadstamp uses a photo only when you add it to a load ticket.',
         microphonePermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     'expo-notifications',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
   ],
   extra: {
