@@ -20,6 +20,7 @@ from loadstamp.realtime.handlers import add_room_handlers
 from loadstamp.reports.router import router as reports_router
 from loadstamp.settings import Settings
 from loadstamp.tickets.router import router as tickets_router
+from loadstamp.tracking.pings import add_ping_handler
 from loadstamp.tracking.router import router as tracking_router
 from loadstamp.users.router import router as users_router
 
@@ -71,5 +72,6 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = create_api()
     context = app.state.context = create_context(settings, gateways)
     add_room_handlers(context)
+    add_ping_handler(context)
     app.mount("/socket.io", socketio.ASGIApp(context.publisher.server))
     return app

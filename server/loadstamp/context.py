@@ -10,6 +10,8 @@ from loadstamp.gateways.push import PushGateway
 from loadstamp.pdf import PdfRenderer
 from loadstamp.realtime.publisher import Publisher
 from loadstamp.settings import Settings
+from loadstamp.tracking.ping_writer import PingWriter
+from loadstamp.tracking.position_publisher import PositionPublisher
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -28,8 +30,12 @@ class AppContext:
 
     settings: Settings
     engine: AsyncEngine
+    # Autocommit, with a pool of its own: slow requests cannot starve pings and events, and a
+    # request that holds a connection never waits for a second one from the same pool.
+    realtime_engine: AsyncEngine
     open_session: SessionFactory
     publisher: Publisher
+    ping_writer: PingWriter
     mailer: Mailer
     push: PushGateway
     pdf_renderer: PdfRenderer
@@ -39,12 +45,17 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
     """Create the resources. None of them connects before its first use."""
     engine = create_database_engine(settings)
     open_session = async_sessionmaker(engine, expire_on_commit=False)
-    publisher = Publisher(engine, settings.redis_url)
+    realtime_engine = create_database_engine(settings).execution_options(
+        isolation_level="AUTOCOMMIT"
+    )
+    publisher = Publisher(realtime_engine, settings.redis_url)
     return AppContext(
         settings=settings,
         engine=engine,
+        realtime_engine=realtime_engine,
         open_session=open_session,
         publisher=publisher,
+        ping_writer=PingWriter(realtime_engine, PositionPublisher(realtime_engine, publisher)),
         mailer=gateways.mailer,
         push=gateways.create_push_gateway(open_session, publisher),
         pdf_renderer=PdfRenderer(),
@@ -57,5 +68,7 @@ async def closing_context(context: AppContext) -> AsyncIterator[AppContext]:
         yield context
     finally:
         context.pdf_renderer.close()
+        await context.ping_writer.close()
         await context.publisher.close()
+        await context.realtime_engine.dispose()
         await context.engine.dispose()

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from loadstamp.models.base import Base, Entity
 from loadstamp.models.fleets import TruckType
 
+# The server and the phone each end a shift this long after its start.
+SHIFT_TIMEOUT = dt.timedelta(hours=16)
+
 
 class RequestState(StrEnum):
     OPEN = auto()
@@ -107,7 +110,15 @@ class Shift(Entity):
     """One interval of work on an assignment. A restart after a pause adds a row."""
 
     __tablename__ = "shifts"
-    __table_args__ = (UniqueConstraint("assignment_id", "started_at"),)
+    __table_args__ = (
+        UniqueConstraint("assignment_id", "started_at"),
+        Index(
+            "uq_shifts_open_assignment",
+            "assignment_id",
+            unique=True,
+            postgresql_where=text("ended_at IS NULL"),
+        ),
+    )
 
     assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"))
     started_at: Mapped[dt.datetime]

@@ -15,6 +15,10 @@ class HaulStatus(StrEnum):
     DUMPING = auto()
 
 
+# The status of a truck from the start of a shift until its first status event.
+INITIAL_STATUS = HaulStatus.EN_ROUTE
+
+
 class StatusSource(StrEnum):
     MANUAL = auto()
     GEOFENCE = auto()
@@ -29,6 +33,8 @@ class LocationIssue(StrEnum):
 
 class Ping(Base):
     __tablename__ = "pings"
+    # Serves the retention job at almost no cost to inserts.
+    __table_args__ = (Index(None, "recorded_at", postgresql_using="brin"),)
 
     assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"), primary_key=True)
     recorded_at: Mapped[datetime] = mapped_column(primary_key=True)

@@ -9,7 +9,12 @@ from loadstamp.auth.sessions import authenticate_session
 from loadstamp.auth.tokens import decode_session_token
 from loadstamp.authorization import get_visible, select_visible_projects
 from loadstamp.context import AppContext
-from loadstamp.errors import ApiError, InvalidInputError
+from loadstamp.errors import (
+    TRANSIENT_DATABASE_ERRORS,
+    ApiError,
+    InvalidInputError,
+    report_database_error,
+)
 from loadstamp.realtime.publisher import get_room_name
 from loadstamp.schemas import Schema
 
@@ -41,10 +46,16 @@ def add_event_handler(
             session_id = (await server.get_session(socket_id))["session_id"]
             reply = await handle_body(socket_id, session_id, parse_body(body_type, data))
         except ApiError as error:
-            return {"error": error.body.model_dump(), "status": error.status_code}
+            return build_refusal(error)
+        except TRANSIENT_DATABASE_ERRORS as error:
+            return build_refusal(report_database_error(error))
         return {"data": reply.model_dump(mode="json")}
 
     server.on(event, handle_event)
+
+
+def build_refusal(error: ApiError) -> dict[str, Any]:
+    return {"error": error.body.model_dump(), "status": error.status_code}
 
 
 def parse_body(body_type: type[BodyT], data: Any) -> BodyT:
@@ -65,6 +76,9 @@ def add_room_handlers(context: AppContext) -> None:
                 await authenticate_session(db, session_id)
         except ApiError as error:
             raise SocketRefusedError(error.body.code) from error
+        except TRANSIENT_DATABASE_ERRORS as error:
+            # The app tries again after this code, and after no other.
+            raise SocketRefusedError(report_database_error(error).body.code) from error
         await server.save_session(socket_id, {"session_id": session_id})
         await server.enter_room(socket_id, get_room_name(session_id))
 

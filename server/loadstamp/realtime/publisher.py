@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
@@ -12,24 +13,19 @@ from loadstamp.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
-PUBLISH_TIMEOUT_S = 1.0
+EMIT_TIMEOUT_S = 1.0
 
 
 def get_room_name(session_id: UUID, project_id: UUID | None = None) -> str:
     return f"{session_id}" if project_id is None else f"{session_id}/{project_id}"
 
 
-def serialize_payload(payload: Schema | list[Schema]) -> Any:
-    if isinstance(payload, list):
-        return [item.model_dump(mode="json") for item in payload]
-    return payload.model_dump(mode="json")
-
-
 class Publisher:
-    """Owns the Socket.IO server. Every event leaves through `publish_event`."""
+    """Owns the Socket.IO server. Every event leaves through `emit_to_sessions`."""
 
     def __init__(self, engine: AsyncEngine, redis_url: str | None) -> None:
         self._engine = engine
+        self._emit_tasks: set[asyncio.Task[None]] = set()
         self.server = socketio.AsyncServer(
             async_mode="asgi",
             transports=["websocket"],
@@ -41,7 +37,7 @@ class Publisher:
     async def publish_event(
         self,
         event: str,
-        payload: Schema | list[Schema],
+        payload: Schema,
         audience: ColumnElement[bool],
         *,
         project_id: UUID | None = None,
@@ -54,14 +50,33 @@ class Publisher:
         try:
             async with self._engine.connect() as connection:
                 session_ids = await connection.scalars(select_recipient_session_ids(audience))
-            rooms = [get_room_name(session_id, project_id) for session_id in session_ids]
-            # Socket.IO treats an empty room list as a broadcast to every socket.
-            if not rooms:
-                return
-            async with asyncio.timeout(PUBLISH_TIMEOUT_S):
-                await self.server.emit(event, serialize_payload(payload), to=rooms)
         except Exception as error:
-            logger.warning("Publishing %s failed with %s.", event, type(error).__name__)
+            logger.warning("Selecting recipients of %s failed: %s.", event, type(error).__name__)
+            return
+        self.emit_to_sessions(event, payload.model_dump(mode="json"), session_ids.all(), project_id)
+
+    def emit_to_sessions(
+        self, event: str, data: Any, session_ids: Collection[UUID], project_id: UUID | None
+    ) -> None:
+        """Emit the JSON value `data` in the background, so that Redis never delays the caller.
+
+        `session_ids` must come from `select_recipient_session_ids`, and must not be cached.
+        """
+        # Socket.IO treats an empty room list as a broadcast to every socket.
+        if not session_ids:
+            return
+        rooms = [get_room_name(session_id, project_id) for session_id in session_ids]
+        task = asyncio.create_task(self._emit_to_rooms(event, data, rooms))
+        self._emit_tasks.add(task)
+        task.add_done_callback(self._emit_tasks.discard)
+
+    async def _emit_to_rooms(self, event: str, data: Any, rooms: list[str]) -> None:
+        try:
+            async with asyncio.timeout(EMIT_TIMEOUT_S):
+                await self.server.emit(event, data, to=rooms)
+        except Exception as error:
+            logger.warning("Emitting %s failed: %s.", event, type(error).__name__)
 
     async def close(self) -> None:
+        await asyncio.gather(*self._emit_tasks)
         await self.server.shutdown()
