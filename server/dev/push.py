@@ -2,7 +2,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from loadstamp.gateways.push import Subject
+from loadstamp.context import SessionFactory
+from loadstamp.gateways.push import PushGateway, Subject
+from loadstamp.notifications.gateway import StoredPushGateway
+from loadstamp.realtime.publisher import Publisher
 
 
 @dataclass(frozen=True)
@@ -15,9 +18,10 @@ class RecordedPush:
 
 
 class RecordingPushGateway:
-    """Keeps each registration and send in memory."""
+    """Keeps each registration and send in memory, and forwards sends to `delegate` if given."""
 
-    def __init__(self) -> None:
+    def __init__(self, delegate: PushGateway | None = None) -> None:
+        self._delegate = delegate
         self.device_tokens: dict[str, UUID] = {}
         self.sent_pushes: list[RecordedPush] = []
 
@@ -34,3 +38,10 @@ class RecordingPushGateway:
         urgent: bool = False,
     ) -> None:
         self.sent_pushes.append(RecordedPush(list(user_ids), title, body, subject, urgent))
+        if self._delegate is not None:
+            await self._delegate.send(user_ids, title, body, subject=subject, urgent=urgent)
+
+
+def create_dev_push_gateway(open_session: SessionFactory, publisher: Publisher) -> PushGateway:
+    """Record each send and deliver it, so that the preview shows it as a banner."""
+    return RecordingPushGateway(StoredPushGateway(open_session, publisher))

@@ -1,11 +1,12 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from loadstamp.models.base import Base, Entity
+from loadstamp.clock import get_now
+from loadstamp.models.base import Base
 
 
 class SubjectType(StrEnum):
@@ -19,10 +20,22 @@ class SubjectType(StrEnum):
     FLEET_LINK = auto()
 
 
-class Notification(Entity):
-    __tablename__ = "notifications"
+class Notification(Base):
+    """One recipient's copy of a notification. The copies of one send share their `id`."""
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(
+            "ix_notifications_undelivered",
+            "user_id",
+            "created_at",
+            postgresql_where=text("delivered_at IS NULL"),
+        ),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
     title: Mapped[str]
     body: Mapped[str]
     urgent: Mapped[bool]
