@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import { toast } from 'sonner-native';
 
 import { AppProviders } from '@/components/AppProviders';
+import { useRealtimeConnection } from '@/hooks/useRealtime';
 import { createRuntime } from '@/runtime';
 import type { User } from '@/store/session';
 
@@ -20,6 +21,11 @@ interface RenderOptions {
   /** Null renders signed out. */
   user?: User | null;
   params?: object;
+}
+
+function RealtimeConnection() {
+  useRealtimeConnection();
+  return null;
 }
 
 afterEach(() => act(() => void toast.dismiss()));
@@ -41,6 +47,7 @@ export async function renderScreen(Screen: ComponentType<never>, options: Render
 
   render(
     <AppProviders runtime={runtime}>
+      <RealtimeConnection />
       <NavigationContainer onUnhandledAction={onNavigate}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Subject" component={Screen as ComponentType} initialParams={params} />

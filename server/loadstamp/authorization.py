@@ -178,7 +178,7 @@ def select_colleagues(user: User) -> Select[User]:
     return select(User).where(scope, is_current_member())
 
 
-def is_reviewer_of(project_id: UUID) -> ColumnElement[bool]:
+def is_reviewer_of(project_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Match the users who are managers of the project's company or its superintendents."""
     company_id = select(Project.company_id).where(Project.id == project_id).scalar_subquery()
     member_ids = select(ProjectMember.user_id).where(ProjectMember.project_id == project_id)

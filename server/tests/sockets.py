@@ -8,8 +8,8 @@ EVENT_TIMEOUT_S = 5
 class RecordingSocket:
     """A Socket.IO client that records every event that it receives."""
 
-    def __init__(self):
-        self.client = socketio.AsyncClient(reconnection=False)
+    def __init__(self, **client_options):
+        self.client = socketio.AsyncClient(reconnection=False, **client_options)
         self.events = []
         self.client.on("*", lambda event, payload: self.events.append((event, payload)))
 

@@ -28,3 +28,19 @@ export function getToday(timeZone: string): CalendarDate {
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return lightFormat(addDays(parseISO(date), dayCount), DATE_PATTERN);
 }
+
+/** An instant as a clock in some time zone shows it. `time` is `HH:mm`. */
+export interface WallClock {
+  date: CalendarDate;
+  time: string;
+}
+
+export function toWallClock(instant: string, timeZone: string): WallClock {
+  const time = lightFormat(tz(timeZone)(instant), 'HH:mm');
+  return { date: getCalendarDate(instant, timeZone), time };
+}
+
+/** Returns the ISO 8601 instant in UTC. */
+export function toInstant({ date, time }: WallClock, timeZone: string): string {
+  return new Date(parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime()).toISOString();
+}

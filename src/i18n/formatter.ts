@@ -94,6 +94,25 @@ function createFormatter(language: string) {
     return t(`common.quantity.${unit}`, { amount });
   }
 
+  /** "420 m" or "3.4 km". */
+  function formatDistance(meters: number): string {
+    if (meters < 1000) return `${formatNumber(Math.round(meters))} m`;
+    return `${formatNumber(meters / 1000, { maximumFractionDigits: 1 })} km`;
+  }
+
+  /** "12 loads · 221.7 tons", with cubic yards apart. */
+  function formatLoadTotals(totals: {
+    loadCount: number;
+    tons: number | string;
+    cubicYards: number | string;
+  }): string {
+    return joinDetails(
+      t('common.loadCount', { count: totals.loadCount }),
+      Number(totals.tons) > 0 && formatQuantity(totals.tons, 't'),
+      Number(totals.cubicYards) > 0 && formatQuantity(totals.cubicYards, 'yd3'),
+    );
+  }
+
   function formatMoney(cents: number, currency: string): string {
     return formatNumber(cents / 100, { style: 'currency', currency });
   }
@@ -121,6 +140,8 @@ function createFormatter(language: string) {
     formatHour,
     formatDuration,
     formatQuantity,
+    formatDistance,
+    formatLoadTotals,
     formatMoney,
     formatRate,
   };

@@ -27,6 +27,8 @@ const SIZES = {
 
 export interface ButtonProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   icon?: LucideIcon;
   variant?: keyof typeof VARIANTS;
@@ -46,7 +48,7 @@ export function Button(props: ButtonProps) {
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={props.accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}

@@ -26,16 +26,21 @@ export function StaleNotice({ onRetry }: { onRetry: () => void }) {
 
 interface QueryViewProps<Data> {
   query: Query<Data>;
+  skeletonCardCount?: number;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's loading, denied, offline, error or content state. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({ query, skeletonCardCount, children }: QueryViewProps<Data>) {
   const data = getVisibleData(query);
   const retry = () => void query.refetch();
 
   if (data === undefined) {
-    return query.error ? <ErrorState error={query.error} onRetry={retry} /> : <Skeleton />;
+    return query.error ? (
+      <ErrorState error={query.error} onRetry={retry} />
+    ) : (
+      <Skeleton cardCount={skeletonCardCount} />
+    );
   }
   return (
     <>

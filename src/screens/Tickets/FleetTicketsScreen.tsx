@@ -1,9 +1,5 @@
-import { Screen } from '@/components/shared/Screen';
+import { TicketBrowser } from './components/TicketBrowser';
 
 export function FleetTicketsScreen() {
-  return (
-    <Screen isTopLevel title="FleetTickets">
-      {null}
-    </Screen>
-  );
+  return <TicketBrowser isTopLevel initialView="all" initialSelection={{}} />;
 }
