@@ -26,6 +26,13 @@ type OpenApp = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
+/** The setup of a test causes notifications, whose banners would cover the screen at launch. */
+async function acknowledgeNotifications(account: Account) {
+  const { items } = await account.get('/notifications');
+  const notificationIds = items.map(({ id }: { id: string }) => id);
+  if (items.length) await account.post('/notifications/acknowledge', { notificationIds });
+}
+
 export const test = base.extend<{ openApp: OpenApp }, { apiUrl: string; serverFlags: string[] }>({
   serverFlags: [['--temporary'], { scope: 'worker', option: true }],
 
@@ -43,6 +50,7 @@ export const test = base.extend<{ openApp: OpenApp }, { apiUrl: string; serverFl
     const loggedProblems: string[] = [];
 
     await use(async (account, path = '/', options = {}) => {
+      if (account) await acknowledgeNotifications(account);
       const origin = process.env.PREVIEW_URL ?? '';
       const items = {
         'dev.apiUrl': apiUrl,
