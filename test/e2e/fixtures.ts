@@ -33,6 +33,14 @@ async function acknowledgeNotifications(account: Account) {
   if (items.length) await account.post('/notifications/acknowledge', { notificationIds });
 }
 
+/** Gives the page a phone's status bar and, on a tall screen, its home indicator. */
+async function emulateSafeArea(page: Page) {
+  const isTall = (page.viewportSize()?.height ?? 0) > 700;
+  const insets = isTall ? { top: 47, bottom: 34 } : { top: 24, bottom: 0 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 export const test = base.extend<{ openApp: OpenApp }, { apiUrl: string; serverFlags: string[] }>({
   serverFlags: [['--temporary'], { scope: 'worker', option: true }],
 
@@ -70,6 +78,7 @@ export const test = base.extend<{ openApp: OpenApp }, { apiUrl: string; serverFl
       await context.routeWebSocket(/\/(hot|message)$/, () => {});
 
       const page = await context.newPage();
+      await emulateSafeArea(page);
       page.on('pageerror', (error) => loggedProblems.push(String(error.stack)));
       page.on('console', (message) => {
         const isProblem = ['error', 'warning'].includes(message.type());

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 
 import { getToday } from '@/domain/dates';
 
-export const TIME_ZONE = 'America/Chicago';
+import { TIME_ZONE } from './timeZone';
+
+export { TIME_ZONE };
 export const LOAD_SITE = { name: 'Ridge Quarry', type: 'load', lat: 41.8, lng: -88, radiusM: 150 };
 export const DUMP_SITE = {
   name: 'North Fill',

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useGoBack } from '@/hooks/useGoBack';
 import { spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
@@ -21,13 +21,7 @@ export interface ScreenHeaderProps {
 
 export function BackButton(props: Pick<ComponentProps<typeof IconButton>, 'variant' | 'size'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  // A screen opened by a deep link may have nothing beneath it.
-  function goBack(): void {
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-  }
+  const goBack = useGoBack();
 
   return <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} {...props} />;
 }
