@@ -6,7 +6,7 @@ import { toast } from 'sonner-native';
 
 import { AppProviders } from '@/components/AppProviders';
 import { useRealtimeConnection } from '@/hooks/useRealtime';
-import { createRuntime } from '@/runtime';
+import { createRuntime, type Runtime } from '@/runtime';
 import type { User } from '@/store/session';
 
 import { createUser } from './factories/users';
@@ -28,7 +28,12 @@ function RealtimeConnection() {
   return null;
 }
 
-afterEach(() => act(() => void toast.dismiss()));
+const runtimes: Runtime[] = [];
+
+afterEach(() => {
+  runtimes.splice(0).forEach((runtime) => runtime.driver.stop());
+  act(() => void toast.dismiss());
+});
 
 /**
  * Renders one screen on fake services. `onNavigate` receives each navigation action that would
@@ -38,6 +43,7 @@ export async function renderScreen(Screen: ComponentType<never>, options: Render
   const { server = new FakeApi(), user = createUser('manager'), params } = options;
   const services = options.services ?? createFakeServices(server);
   const runtime = createRuntime(services);
+  runtimes.push(runtime);
   runtime.queryClient.setDefaultOptions({
     queries: { networkMode: 'always', retry: false, gcTime: Infinity },
     mutations: { networkMode: 'always', gcTime: Infinity },
