@@ -2,6 +2,9 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from loadstamp.settings import Settings
 
+# Shorter than a phone's request timeout, so that it receives the 503.
+CONNECTION_TIMEOUT_S = 5
+
 
 def create_database_engine(settings: Settings) -> AsyncEngine:
     return create_async_engine(
@@ -9,6 +12,9 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         pool_pre_ping=True,
         hide_parameters=True,
-        # Datetimes load in UTC, so that subtracting two of them is exact across a clock change.
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECTION_TIMEOUT_S,
+            # Datetimes load in UTC, so that subtracting two is exact across a clock change.
+            "options": "-c timezone=UTC",
+        },
     )

@@ -1,11 +1,26 @@
+import logging
 from typing import ClassVar
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import JsonValue
+from sqlalchemy import exc
+from starlette.types import Receive, Scope, Send
 
+from loadstamp.logs import describe_error
 from loadstamp.schemas import Schema
+
+logger = logging.getLogger(__name__)
+
+# A lost connection, an exhausted pool or a deadlock: the same request can succeed later.
+TRANSIENT_DATABASE_ERRORS = (
+    exc.OperationalError,
+    exc.InterfaceError,
+    exc.TimeoutError,
+    psycopg.OperationalError,
+)
 
 
 class ErrorBody(Schema):
@@ -52,6 +67,23 @@ class UnavailableError(ApiError):
     status_code = 503
 
 
+def report_database_error(error: Exception) -> UnavailableError:
+    """Log one of TRANSIENT_DATABASE_ERRORS, and return the refusal that answers it."""
+    logger.warning("A database call failed with %s.", describe_error(error.__cause__ or error))
+    return UnavailableError("database_unavailable", "The database is unavailable; retry later.")
+
+
+async def send_refusal(
+    error: ApiError,
+    scope: Scope,
+    receive: Receive,
+    send: Send,
+    headers: dict[str, str] | None = None,
+) -> None:
+    """Answer a request or a WebSocket handshake from a middleware, outside the error handlers."""
+    await JSONResponse(error.body.model_dump(), error.status_code, headers)(scope, receive, send)
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -70,3 +102,9 @@ def add_error_handlers(app: FastAPI) -> None:
             "invalid_input", "The request failed validation; see params.fields.", {"fields": fields}
         )
         return await handle_api_error(request, invalid_input)
+
+    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        return await handle_api_error(request, report_database_error(error))
+
+    for error_type in TRANSIENT_DATABASE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)

@@ -47,13 +47,7 @@ export async function startDevServer(options: DevServerOptions = {}) {
   const child = spawn(PYTHON, ['-m', 'dev.main', ...flags], {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
-      ...process.env,
-      PORT: String(port),
-      // Every test signs in from the loopback address.
-      CODE_REQUESTS_PER_ADDRESS_PER_10_MINUTES: '100000',
-      ...env,
-    },
+    env: { ...process.env, PORT: String(port), ...env },
   });
   const url = `http://127.0.0.1:${port}`;
   await waitUntilServing(`${url}/health`, child);
