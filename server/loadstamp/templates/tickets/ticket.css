@@ -1,0 +1,69 @@
+@page {
+  size: Letter;
+  margin: 16mm;
+}
+body {
+  font-size: 9.5pt;
+}
+/* The height of the page's content area. The photo takes whatever the text leaves. */
+main {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  gap: 10pt;
+  height: 246mm;
+}
+header {
+  width: 135mm;
+}
+.quantity {
+  margin-top: 8pt;
+  color: #0369a1;
+  font-size: 26pt;
+}
+.qr-code {
+  position: absolute;
+  top: 0;
+  right: 0;
+  width: 38mm;
+  color: #565a6b;
+  font-size: 8pt;
+  text-align: center;
+  text-decoration: none;
+}
+.qr-code img {
+  display: block;
+  width: 38mm;
+  margin-bottom: 8pt;
+}
+.badge {
+  display: inline-block;
+  margin: 0 3pt 3pt 0;
+  padding: 2pt 9pt;
+  border-radius: 10pt;
+  background: #eceef2;
+  color: #5b6472;
+  font-weight: 600;
+}
+.badge.valid {
+  background: #dcfce7;
+  color: #15753a;
+}
+.badge.flag {
+  background: #fef3c7;
+  color: #92400e;
+}
+.columns {
+  display: flex;
+  gap: 10mm;
+}
+.columns dl {
+  flex: 1;
+}
+.row {
+  padding: 4pt 0;
+}
+.photo {
+  flex: 1;
+  background: center / contain no-repeat;
+}

@@ -1,0 +1,66 @@
+from datetime import UTC, datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from loadstamp.authorization import select_visible_tickets
+from loadstamp.models.accounts import User
+from loadstamp.models.tickets import Ticket
+from loadstamp.settings import Settings
+from loadstamp.tickets.checks import list_passed_checks
+from loadstamp.tickets.conflicts import is_overlapping
+from loadstamp.tickets.history import list_history
+from loadstamp.tickets.links import get_verification_url
+from loadstamp.tickets.reading import fetch_ticket, fetch_tickets
+from loadstamp.tickets.records import Verification
+from loadstamp.tickets.review import has_accepted_overlap
+from loadstamp.tickets.revisions import fetch_labels, verify_ticket
+from loadstamp.tickets.schemas import TicketDetailOut, TicketSignatureOut, TicketTrackPoint
+from loadstamp.tickets.tracks import fetch_track, filter_usable_points
+from loadstamp.tickets.versions import get_dump_geofence, get_load_geofence, get_truck_at
+
+
+def compute_duration_s(start: datetime | None, end: datetime | None) -> int | None:
+    return None if start is None or end is None else round((end - start).total_seconds())
+
+
+def build_signature_out(verification: Verification) -> TicketSignatureOut:
+    records = verification.records
+    return TicketSignatureOut(
+        status=verification.status,
+        signed_at=records[-1].signed_at if records else None,
+        revision_count=len(records),
+        is_corrected=verification.is_corrected,
+        altered_fields=verification.altered_fields,
+    )
+
+
+async def fetch_ticket_detail(
+    db: AsyncSession, settings: Settings, user: User, ticket: Ticket
+) -> TicketDetailOut:
+    summary = await fetch_ticket(db, ticket.id)
+    track = [
+        TicketTrackPoint(
+            recorded_at=datetime.fromtimestamp(point.unix_time, UTC), lat=point.lat, lng=point.lng
+        )
+        for point in filter_usable_points(await fetch_track(db, ticket))
+    ]
+    overlapping = select_visible_tickets(user).where(is_overlapping(ticket))
+    return TicketDetailOut(
+        **dict(summary),
+        contractor_name=(await fetch_labels(db, ticket)).contractor_name,
+        load_site=await get_load_geofence(db, ticket, ticket.load_site_id),
+        dump_site=await get_dump_geofence(db, ticket, ticket.dump_site_id),
+        capacity_tons=(await get_truck_at(db, ticket.truck_id, ticket.loaded_at)).capacity_tons,
+        track=track,
+        wait_seconds=compute_duration_s(ticket.arrived_load_at, ticket.loaded_at),
+        haul_seconds=compute_duration_s(ticket.loaded_at, ticket.arrived_dump_at),
+        dump_seconds=compute_duration_s(ticket.arrived_dump_at, ticket.dumped_at),
+        received_at=ticket.created_at,
+        dump_received_at=ticket.dump_received_at,
+        passed_checks=list_passed_checks(ticket, summary.flags),
+        signature=build_signature_out(await verify_ticket(db, settings, ticket)),
+        verification_url=get_verification_url(settings, ticket.verification_token),
+        history=await list_history(db, ticket),
+        overlapping_tickets=await fetch_tickets(db, overlapping.order_by(Ticket.loaded_at)),
+        requires_overlap_confirmation=await has_accepted_overlap(db, user, ticket),
+    )
