@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import type { Schemas } from '@/services/api/client';
 
+import type { CalendarDate } from './dates';
 import { formatHundredths, parseHundredths } from './decimals';
 import { createTextSchema, emailSchema, nameSchema } from './fieldSchemas';
 
@@ -15,6 +16,22 @@ const MAX_RATE_CENTS = 10_000_000;
 /** Whether the fleet can be sent requests for the project. */
 export function isHaulingOn(link: Schemas['FleetLinkOut'], projectId: string): boolean {
   return link.status === 'active' && link.projectIds.includes(projectId);
+}
+
+/** `rates` must be ordered as the API lists them: by effective date, the last saved first. */
+export function addRateStates<Rate extends { effectiveDate: CalendarDate }>(
+  rates: Rate[],
+  today: CalendarDate,
+) {
+  const currentRate = rates.find(({ effectiveDate }) => effectiveDate <= today);
+
+  function getState(rate: Rate, index: number) {
+    if (rate.effectiveDate === rates[index - 1]?.effectiveDate) return 'replaced';
+    if (rate.effectiveDate > today) return 'scheduled';
+    return rate === currentRate ? 'current' : 'past';
+  }
+
+  return rates.map((rate, index) => ({ ...rate, state: getState(rate, index) }) as const);
 }
 
 /** Parses a typed number into hundredths from 1 to `max`. */
@@ -44,5 +61,4 @@ export const rateSchema = z.object({
 export const fleetInviteSchema = z.object({
   companyName: nameSchema,
   dispatcherEmail: emailSchema,
-  projectIds: z.array(z.string()),
 });

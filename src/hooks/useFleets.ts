@@ -5,6 +5,7 @@ import { getData } from '@/services/api/client';
 import { fetchAllPages } from './usePagedQuery';
 import { LIVE_REFETCH_INTERVAL_MS, useProjectRooms } from './useRealtime';
 import { useApi } from './useRuntime';
+import { useSave } from './useSave';
 
 /**
  * A contractor's fleets, or a fleet's contractors, of every status. With `projectId`: the fleets
@@ -56,5 +57,20 @@ export function useRateHistory(projectId: string, fleetCompanyId: string) {
       fetchAllPages((cursor) =>
         getData(api.GET('/rates', { params: { query: { projectId, fleetCompanyId, cursor } } })),
       ),
+  });
+}
+
+/** Saves the ids of all the projects that a fleet works on. */
+export function useSaveFleetProjects(fleetLinkId: string, onSuccess?: () => void) {
+  const api = useApi();
+  return useSave({
+    request: (projectIds: string[]) =>
+      getData(
+        api.PUT('/fleet-links/{link_id}/projects', {
+          params: { path: { link_id: fleetLinkId } },
+          body: { projectIds },
+        }),
+      ),
+    onSuccess,
   });
 }

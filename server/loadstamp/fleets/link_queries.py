@@ -31,8 +31,7 @@ from loadstamp.projects.activity import (
     is_ticket_of_today,
 )
 from loadstamp.schemas import Page
-
-IS_PENDING_INVITE = Invite.redeemed_at.is_(None) & Invite.revoked_at.is_(None)
+from loadstamp.users.invites import is_open_invite
 
 
 def is_link_of_project(project: Project) -> ColumnElement[bool]:
@@ -85,15 +84,15 @@ async def list_link_projects(
     return projects
 
 
-async def get_pending_invites(
+async def get_open_invites(
     db: AsyncSession, user: User, links: Sequence[FleetLink]
 ) -> dict[UUID | None, Invite]:
-    """Return the latest pending invite by link id, or nothing unless `user` is a manager."""
+    """Return the latest open invite by link id, or nothing unless `user` is a manager."""
     if user.role != Role.MANAGER:
         return {}
     invites = await db.scalars(
         select(Invite)
-        .where(Invite.fleet_link_id.in_([link.id for link in links]), IS_PENDING_INVITE)
+        .where(Invite.fleet_link_id.in_([link.id for link in links]), is_open_invite())
         .order_by(Invite.created_at)
     )
     return {invite.fleet_link_id: invite for invite in invites}
@@ -120,7 +119,7 @@ async def describe_links(
     companies = await db.scalars(select(Company).where(Company.id.in_(company_ids)))
     names: dict[UUID | None, str] = {company.id: company.name for company in companies}
     projects = await list_link_projects(db, user, links)
-    invites = await get_pending_invites(db, user, links)
+    invites = await get_open_invites(db, user, links)
 
     counted_projects = (
         [project] if project else list(await db.scalars(select_visible_projects(user)))

@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import (
@@ -9,18 +9,16 @@ from loadstamp.authorization import (
     select_visible_fleet_links,
     select_visible_project_ids,
 )
-from loadstamp.clock import get_now
 from loadstamp.context import AppContext
 from loadstamp.dispatch.withdrawal import announce_withdrawal, withdraw_assignments
 from loadstamp.errors import ConflictError, ForbiddenError
-from loadstamp.fleets.link_queries import IS_PENDING_INVITE
 from loadstamp.fleets.schemas import FleetLinkCreate
 from loadstamp.idempotency import find_earlier_save
 from loadstamp.models.accounts import Invite, Role, User
 from loadstamp.models.dispatch import Assignment
 from loadstamp.models.fleets import FleetLink, FleetLinkProject, FleetLinkStatus
 from loadstamp.models.projects import Project
-from loadstamp.users.invites import create_invite, send_invite_mail
+from loadstamp.users.invites import create_invite, revoke_open_invites, send_invite_mail
 
 
 async def lock_link(db: AsyncSession, manager: User, link_id: UUID) -> FleetLink:
@@ -52,22 +50,14 @@ async def withdraw_fleet(
     return await withdraw_assignments(db, is_withdrawn, include_active=True)
 
 
-async def revoke_invites(db: AsyncSession, link: FleetLink) -> None:
-    await db.execute(
-        update(Invite)
-        .where(Invite.fleet_link_id == link.id, IS_PENDING_INVITE)
-        .values(revoked_at=get_now())
-    )
-
-
 async def invite_dispatcher(
     context: AppContext, db: AsyncSession, manager: User, link: FleetLink, email: str
 ) -> None:
-    """Replace the pending invite of `link` with one for `email`, commit, and mail it."""
+    """Replace the open invite of `link` with one for `email`, commit, and mail it."""
     if link.status == FleetLinkStatus.ACTIVE:
         raise ConflictError("fleet_already_joined", f"Fleet link {link.id} is already active.")
+    await revoke_open_invites(db, Invite.fleet_link_id == link.id)
     link.status = FleetLinkStatus.INVITED
-    await revoke_invites(db, link)
     invite = await create_invite(db, manager.company_id, email, Role.DISPATCHER, link.id)
     await db.commit()
     await send_invite_mail(context, invite, manager)
@@ -102,7 +92,7 @@ async def change_projects(
 async def remove_link(context: AppContext, db: AsyncSession, link: FleetLink) -> None:
     """End the fleet's access. Its project list stays, for unbilled work and a later invite."""
     link.status = FleetLinkStatus.REMOVED
-    await revoke_invites(db, link)
+    await revoke_open_invites(db, Invite.fleet_link_id == link.id)
     assignments = await withdraw_fleet(db, link, kept_project_ids=())
     await db.commit()
     await announce_withdrawal(context, assignments)

@@ -1,9 +1,6 @@
 from datetime import date
-from decimal import Decimal
 from uuid import UUID
 
-from babel.dates import format_date
-from babel.numbers import format_currency
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,6 +16,7 @@ from loadstamp.context import AppContext
 from loadstamp.errors import InvalidInputError
 from loadstamp.fleets.link_queries import is_link_of_project
 from loadstamp.fleets.schemas import RateCreate, RateOut
+from loadstamp.formatting import format_calendar_date, format_money
 from loadstamp.gateways.push import Subject
 from loadstamp.idempotency import find_earlier_save
 from loadstamp.models.accounts import Locale, User
@@ -47,11 +45,8 @@ BODIES = {
 
 
 def compose_rate_text(project: Project, rate: Rate, locale: Locale) -> NotificationText:
-    regional_locale = f"{locale}_US"
-    amount = format_currency(
-        Decimal(rate.amount_cents) / 100, rate.currency, locale=regional_locale
-    )
-    effective_date = format_date(rate.effective_date, locale=regional_locale)
+    amount = format_money(rate.amount_cents, rate.currency, locale)
+    effective_date = format_calendar_date(rate.effective_date, locale)
     return NotificationText(
         title=TITLES[locale].format(project=project.name),
         body=BODIES[locale][rate.basis].format(amount=amount, date=effective_date),

@@ -21,6 +21,7 @@ from loadstamp.projects.activity import (
     is_listed_link,
     is_ticket_of_today,
 )
+from loadstamp.projects.queries import describe_project
 from loadstamp.projects.schemas import (
     DashboardOut,
     FleetActivityOut,
@@ -30,6 +31,7 @@ from loadstamp.projects.schemas import (
     ReviewCountsOut,
     SetupProgressOut,
 )
+from loadstamp.reports.timings import apply_truck_day_window
 
 
 async def list_hours(
@@ -47,9 +49,7 @@ async def list_hours(
 
 
 async def get_average_cycle_seconds(db: AsyncSession, tickets: Select[Ticket]) -> float | None:
-    next_loaded_at = func.lead(Ticket.loaded_at).over(
-        partition_by=(Ticket.truck_id, Ticket.work_date), order_by=Ticket.loaded_at
-    )
+    next_loaded_at = apply_truck_day_window(func.lead(Ticket.loaded_at))
     cycles = tickets.with_only_columns(
         (next_loaded_at - Ticket.loaded_at).label("duration"),
         IS_COMPLETED_LOAD.label("is_completed"),
@@ -135,15 +135,16 @@ async def list_fleet_activity(
 
 async def get_setup_progress(db: AsyncSession, project: Project) -> SetupProgressOut:
     links = select(FleetLink).where(is_listed_link(project.id))
+    current_links = links.where(FleetLink.status != FleetLinkStatus.REMOVED)
+    active_links = links.where(FleetLink.status == FleetLinkStatus.ACTIVE)
+    has_rate = exists().where(
+        Rate.project_id == project.id, Rate.fleet_company_id == FleetLink.fleet_company_id
+    )
     progress = await db.execute(
         select(
-            exists(links.where(FleetLink.status != FleetLinkStatus.REMOVED)).label(
-                "has_invited_fleet"
-            ),
-            exists(links.where(FleetLink.status == FleetLinkStatus.ACTIVE)).label(
-                "has_active_fleet"
-            ),
-            exists().where(Rate.project_id == project.id).label("has_rate"),
+            exists(current_links).label("has_invited_fleet"),
+            exists(active_links).label("has_active_fleet"),
+            exists(active_links.where(~has_rate)).label("has_fleet_without_rate"),
             exists().where(TruckRequest.project_id == project.id).label("has_request"),
         )
     )
@@ -156,6 +157,7 @@ async def build_dashboard(db: AsyncSession, user: User, project: Project) -> Das
     todays_loads = todays_tickets.where(IS_COMPLETED_LOAD)
     hours = await list_hours(db, project, todays_loads)
     return DashboardOut(
+        project=await describe_project(db, user, project),
         date=get_today(project.time_zone),
         totals=LoadTotalsOut(
             load_count=sum(hour.load_count for hour in hours),

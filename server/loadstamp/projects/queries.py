@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import (
@@ -15,7 +15,7 @@ from loadstamp.models.accounts import User
 from loadstamp.models.dispatch import Assignment
 from loadstamp.models.projects import Project, ProjectMember, Site
 from loadstamp.models.tickets import Ticket, TicketState
-from loadstamp.models.tracking import TruckStatus
+from loadstamp.models.tracking import INITIAL_STATUS, TruckStatus
 from loadstamp.pagination import PageRequest, fetch_page
 from loadstamp.projects.activity import (
     IS_ACTIVE_ASSIGNMENT,
@@ -78,7 +78,7 @@ async def list_active_trucks(
         select_visible_assignments(user)
         .with_only_columns(
             Assignment.project_id,
-            TruckStatus.status,
+            func.coalesce(TruckStatus.status, INITIAL_STATUS).label("status"),
             TruckStatus.updated_at,
             TruckStatus.location_issue,
         )

@@ -80,9 +80,7 @@ class ProjectOut(Schema):
 
 
 class ActiveTruckOut(Schema):
-    """The status fields are NULL until the truck first reports."""
-
-    status: HaulStatus | None
+    status: HaulStatus
     updated_at: datetime | None
     location_issue: LocationIssue | None
 
@@ -131,11 +129,12 @@ class OpenRequestOut(Schema):
 class SetupProgressOut(Schema):
     has_invited_fleet: bool
     has_active_fleet: bool
-    has_rate: bool
+    has_fleet_without_rate: bool
     has_request: bool
 
 
 class DashboardOut(Schema):
+    project: ProjectOut
     date: date
     totals: LoadTotalsOut
     average_cycle_seconds: float | None

@@ -71,6 +71,7 @@ async def test_inviting_again_revokes_the_earlier_code(factory, manager, invite_
     again = (await manager.post(f"/fleet-links/{link['id']}/invite", json=EMAIL)).json()
     (pending,) = await factory.list_rows(select(Invite).filter_by(revoked_at=None))
     assert pending.code == again["inviteCode"] != link["inviteCode"]
+    assert (await manager.get(f"/fleet-links/{link['id']}")).json()["status"] == "invited"
 
 
 async def test_active_fleet_cannot_be_invited_again(manager, link_path):

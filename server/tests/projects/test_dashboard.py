@@ -105,6 +105,11 @@ async def test_new_project_has_no_setup_step_done(factory, job, get_dashboard):
     assert set(dashboard["setup"].values()) == {False}
 
 
-async def test_working_project_has_every_setup_step_done(factory, job, get_dashboard):
+async def test_setup_reports_a_fleet_without_a_rate(factory, job, rival, get_dashboard):
     await factory.create_rate(job.project, job.fleet)
     assert set((await get_dashboard())["setup"].values()) == {True}
+
+
+async def test_setup_is_complete_when_every_fleet_has_a_rate(factory, job, get_dashboard):
+    await factory.create_rate(job.project, job.fleet)
+    assert (await get_dashboard())["setup"]["hasFleetWithoutRate"] is False

@@ -1,1 +1,5 @@
-export const projectRoutes = {};
+import { ProjectFormScreen } from '@/screens/ProjectForm/ProjectFormScreen';
+
+export const projectRoutes = {
+  ProjectForm: { screen: ProjectFormScreen, linking: 'project-form/:projectId?' },
+};

@@ -1,9 +1,7 @@
-import { Screen } from '@/components/shared/Screen';
+import { useUser } from '@/hooks/useSession';
+
+import { FleetListScreen } from './components/FleetListScreen';
 
 export function FleetsScreen() {
-  return (
-    <Screen isTopLevel title="Fleets">
-      {null}
-    </Screen>
-  );
+  return <FleetListScreen subtitle={useUser().company.name} />;
 }

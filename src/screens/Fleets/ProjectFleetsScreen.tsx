@@ -1,7 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { Screen } from '@/components/shared/Screen';
+import { useProject } from '@/hooks/useProjects';
 
-export function ProjectFleetsScreen(_props: StaticScreenProps<{ projectId: string }>) {
-  return <Screen title="ProjectFleets">{null}</Screen>;
+import { FleetListScreen } from './components/FleetListScreen';
+
+export function ProjectFleetsScreen({ route }: StaticScreenProps<{ projectId: string }>) {
+  const { projectId } = route.params;
+  return <FleetListScreen projectId={projectId} subtitle={useProject(projectId).data?.name} />;
 }

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { IconCircle } from '@/components/shared/IconCircle';
+import { Row } from '@/components/shared/Layout';
+import { countByStatus } from '@/domain/truckStatus';
+import { useNow } from '@/hooks/useNow';
+import { LIVE_REFETCH_INTERVAL_MS } from '@/hooks/useRealtime';
+import { useTruckStatuses } from '@/hooks/useTruckStatuses';
+import { MISSING_FIGURE } from '@/i18n/formatter';
+import { STATUS_APPEARANCES } from '@/theme/appearances';
+import { spacing } from '@/theme/theme';
+
+const STATUSES = ['on_site', 'loaded', 'en_route', 'dumping'] as const;
+
+/** The truck count of each status. A tile opens the map, filtered to its status. */
+export function StatusTiles({ projectId }: { projectId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow(LIVE_REFETCH_INTERVAL_MS);
+  const { data: counts } = useTruckStatuses(projectId, (trucks) => countByStatus(trucks, now));
+
+  return (
+    <Row align="stretch">
+      {STATUSES.map((status) => (
+        <Card
+          key={status}
+          style={styles.tile}
+          onPress={() => navigation.navigate('LiveMap', { projectId, status })}
+        >
+          <IconCircle {...STATUS_APPEARANCES[status]} size={32} />
+          <AppText variant="figure">{counts?.[status] ?? MISSING_FIGURE}</AppText>
+          <AppText variant="small" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            {t(`common.status.${status}`)}
+          </AppText>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 68,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+});
