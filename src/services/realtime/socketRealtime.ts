@@ -6,6 +6,13 @@ import type { Realtime } from './types';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const MAX_RECONNECTION_DELAY_MS = 15_000;
+const RETRY_DELAY_MS = 2000;
+const DATABASE_UNAVAILABLE = 'database_unavailable';
+
+function getRetryDelayMs(): number {
+  // The jitter keeps every phone from retrying at once.
+  return RETRY_DELAY_MS * (0.5 + Math.random());
+}
 
 export function createSocketRealtime(apiUrl: string): Realtime {
   const socket = io(apiUrl, {
@@ -16,24 +23,43 @@ export function createSocketRealtime(apiUrl: string): Realtime {
   });
   // One entry per caller, so a room is left when its last caller unsubscribes.
   const memberships = new Set<{ projectId: string }>();
+  let handshakeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getProjectIds(): Set<string> {
     return new Set([...memberships].map(({ projectId }) => projectId));
   }
 
   // Socket.IO buffers an emit without limit while disconnected, so none is made then.
-  function emitWhileConnected(event: 'join' | 'leave', projectId: string): void {
-    if (socket.connected) socket.emit(event, { projectId });
+  function joinRoom(projectId: string): void {
+    if (!socket.connected || !getProjectIds().has(projectId)) return;
+    socket.emit('join', { projectId }, (reply: { error?: { code: string } }) => {
+      if (reply.error?.code === DATABASE_UNAVAILABLE) {
+        setTimeout(() => joinRoom(projectId), getRetryDelayMs());
+      }
+    });
   }
 
-  socket.on('connect', () => getProjectIds().forEach((id) => emitWhileConnected('join', id)));
+  function leaveRoom(projectId: string): void {
+    if (socket.connected && !getProjectIds().has(projectId)) socket.emit('leave', { projectId });
+  }
+
+  socket.on('connect', () => getProjectIds().forEach(joinRoom));
+  // Socket.IO stops reconnecting after any refused handshake, also one that can succeed later.
+  socket.on('connect_error', ({ message }) => {
+    if (message !== DATABASE_UNAVAILABLE) return;
+    handshakeTimer = setTimeout(() => socket.connect(), getRetryDelayMs());
+  });
 
   return {
     connect(token) {
+      clearTimeout(handshakeTimer);
       socket.auth = { token };
       socket.connect();
     },
-    disconnect: () => void socket.disconnect(),
+    disconnect() {
+      clearTimeout(handshakeTimer);
+      socket.disconnect();
+    },
     isConnected: () => socket.connected,
     onConnectionChange(listener) {
       const reportState = () => listener(socket.connected);
@@ -43,10 +69,10 @@ export function createSocketRealtime(apiUrl: string): Realtime {
     joinProject(projectId) {
       const membership = { projectId };
       memberships.add(membership);
-      emitWhileConnected('join', projectId);
+      joinRoom(projectId);
       return () => {
         memberships.delete(membership);
-        if (!getProjectIds().has(projectId)) emitWhileConnected('leave', projectId);
+        leaveRoom(projectId);
       };
     },
     onEvent(event, listener) {

@@ -1,0 +1,182 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Backdrop } from '@/components/shared/Backdrop';
+import { getVisibleData, QueryView } from '@/components/shared/QueryView';
+import { Screen, useBottomInset } from '@/components/shared/Screen';
+import type { TruckFilter } from '@/domain/truckFilter';
+import type { TruckStatus } from '@/domain/truckStatus';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useProjectRooms } from '@/hooks/useRealtime';
+import { useTruckStatuses, type TruckScope } from '@/hooks/useTruckStatuses';
+import type { Schemas } from '@/services/api/client';
+import { spacing } from '@/theme/theme';
+
+import { ConnectionNotice } from './ConnectionNotice';
+import { MapCallouts } from './MapCallouts';
+import { MAP_HEADER_HEIGHT, MapHeader } from './MapHeader';
+import { NoTrucksCard } from './NoTrucksCard';
+import { TruckList } from './TruckList';
+import { TruckMap } from './TruckMap';
+import { TruckSheet } from './TruckSheet';
+
+const CALLOUT_HEIGHT = 72;
+const MAX_SHEET_HEIGHT = 340;
+
+interface TruckMapViewProps {
+  projectId: TruckScope;
+  title: string;
+  isTopLevel?: boolean;
+  sites: Schemas['SiteOut'][] | undefined;
+  areSitesLoading: boolean;
+  initialFilter?: TruckFilter;
+  initialTruckId?: string;
+  onRequestTrucks?: () => void;
+}
+
+// Holds nothing that a ping changes, so that a ping does not render the screen.
+function selectRoster(trucks: TruckStatus[]) {
+  return {
+    truckIds: trucks.map(({ truckId }) => truckId),
+    projectIds: [...new Set(trucks.map(({ projectId }) => projectId))],
+  };
+}
+
+function AndroidBackAction({ onBack }: { onBack: () => void }) {
+  useAndroidBack(onBack);
+  return null;
+}
+
+/** The trucks of a project or of a fleet, as a map or as a list. */
+export function TruckMapView(props: TruckMapViewProps) {
+  const { projectId, title, isTopLevel, sites, onRequestTrucks } = props;
+  const query = useTruckStatuses(projectId, selectRoster);
+  const roster = getVisibleData(query);
+  useProjectRooms(projectId ? [] : (roster?.projectIds ?? []));
+
+  const [filter, setFilter] = useState(props.initialFilter ?? 'all');
+  const [requestedTruckId, setRequestedTruckId] = useState(props.initialTruckId);
+  const [isListRequested, setIsListRequested] = useState(false);
+  const [hasMap, setHasMap] = useState(true);
+  const isFocused = useIsFocused();
+  const headerHeight = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
+  const bottomInset = useBottomInset();
+  const sheetHeight = Math.min(MAX_SHEET_HEIGHT, useWindowDimensions().height * 0.42) + bottomInset;
+
+  const selectTruck = useCallback((truckId: string | undefined) => {
+    setRequestedTruckId(truckId);
+    setIsListRequested(false);
+  }, []);
+
+  if (!roster || props.areSitesLoading) {
+    return (
+      <Screen title={title} isTopLevel={isTopLevel}>
+        <QueryView query={{ data: undefined, error: query.error, refetch: query.refetch }}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const selectedTruckId = roster.truckIds.find((truckId) => truckId === requestedTruckId);
+  const isListOpen = isListRequested || !hasMap;
+  const noTrucksCard = roster.truckIds.length === 0 && <NoTrucksCard onRequest={onRequestTrucks} />;
+  const connectionNotice = (
+    <ConnectionNotice hasError={query.isError} onRetry={() => void query.refetch()} />
+  );
+
+  function changeFilter(nextFilter: TruckFilter): void {
+    setFilter(nextFilter);
+    setRequestedTruckId(undefined);
+  }
+
+  function toggleList(): void {
+    setIsListRequested(!isListRequested);
+    setRequestedTruckId(undefined);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.screen} aria-hidden={isListOpen}>
+        <TruckMap
+          projectId={projectId}
+          sites={sites}
+          filter={filter}
+          selectedTruckId={selectedTruckId}
+          topInset={headerHeight}
+          bottomInset={selectedTruckId ? sheetHeight : bottomInset + CALLOUT_HEIGHT}
+          onSelectTruck={selectTruck}
+          onUnavailable={() => setHasMap(false)}
+        />
+      </View>
+      {isListOpen ? (
+        <Backdrop style={[StyleSheet.absoluteFill, { paddingTop: headerHeight }]}>
+          <TruckList
+            projectId={projectId}
+            filter={filter}
+            notice={connectionNotice}
+            empty={noTrucksCard}
+            onRefresh={query.refetch}
+            onSelectTruck={selectTruck}
+          />
+        </Backdrop>
+      ) : (
+        <View
+          style={[
+            styles.callouts,
+            { bottom: selectedTruckId ? sheetHeight : bottomInset + spacing.xl },
+          ]}
+        >
+          {connectionNotice}
+          {noTrucksCard ||
+            (!selectedTruckId && (
+              <MapCallouts
+                projectId={projectId}
+                filter={filter}
+                onSelectTruck={selectTruck}
+                onShowList={(listFilter) => {
+                  setFilter(listFilter);
+                  setIsListRequested(true);
+                }}
+              />
+            ))}
+        </View>
+      )}
+      <MapHeader
+        projectId={projectId}
+        title={title}
+        hasBackButton={!isTopLevel}
+        filter={filter}
+        isListOpen={isListOpen}
+        onChangeFilter={changeFilter}
+        onToggleList={hasMap ? toggleList : undefined}
+      />
+      {selectedTruckId && (
+        <TruckSheet
+          projectId={projectId}
+          truckId={selectedTruckId}
+          collapsedHeight={sheetHeight}
+          topInset={headerHeight}
+          onClose={() => selectTruck(undefined)}
+        />
+      )}
+      {isFocused && (selectedTruckId || isListRequested) && (
+        <AndroidBackAction onBack={() => selectTruck(undefined)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  callouts: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,40 @@
+import type { TFunction } from 'i18next';
+
+import type { Coordinates } from '@/domain/coordinates';
+import type { TruckStatus } from '@/domain/truckStatus';
+import type { MapMarker } from '@/services/map/types';
+import type { DisplayedStatus } from '@/theme/appearances';
+
+import { TruckMarker } from './components/TruckMarker';
+
+/** The result gives a truck the same marker object until its look or position changes. */
+export function createMarkerFactory(t: TFunction, onSelectTruck: (truckId: string) => void) {
+  const markersByTruckId = new Map<string, MapMarker>();
+
+  return function getMarker(
+    { truckId, truckNumber, lat, lng }: TruckStatus & Coordinates,
+    status: DisplayedStatus,
+    isSelected: boolean,
+  ): MapMarker {
+    const contentKey = `${truckNumber} ${status} ${isSelected}`;
+    const known = markersByTruckId.get(truckId);
+    if (known?.contentKey === contentKey && known.lat === lat && known.lng === lng) return known;
+
+    const marker = {
+      id: truckId,
+      lat,
+      lng,
+      content: <TruckMarker truckNumber={truckNumber} status={status} isSelected={isSelected} />,
+      contentKey,
+      accessibilityLabel: t('map.marker', {
+        number: truckNumber,
+        status: t(`common.status.${status}`),
+      }),
+      isClustered: !isSelected,
+      isRaised: isSelected,
+      onPress: () => onSelectTruck(truckId),
+    };
+    markersByTruckId.set(truckId, marker);
+    return marker;
+  };
+}
