@@ -77,7 +77,7 @@ export const dispatch = {
     booked: 'Also booked at {{time}} on {{project}}',
     driverRepeated: 'This driver is on another truck here too.',
     otherType: 'The request asks for another type of truck.',
-    noTrucks: 'Add your first truck, then come back to assign it.',
+    noTrucks: 'Your fleet has no trucks yet. Add one to assign it.',
     noFreeTrucks: 'All your trucks are already on this request.',
     addTruck: 'Add a truck',
     noDrivers: 'You have no drivers yet. Invite one, or choose yourself to drive.',

@@ -80,7 +80,7 @@ export const dispatch: typeof english = {
     booked: 'También asignado en {{project}}, {{time}}',
     driverRepeated: 'Este conductor también está en otro camión de este pedido.',
     otherType: 'El pedido es para otro tipo de camión.',
-    noTrucks: 'Agrega tu primer camión y vuelve para asignarlo.',
+    noTrucks: 'Tu flota aún no tiene camiones. Agrega uno para asignarlo.',
     noFreeTrucks: 'Todos tus camiones ya están en este pedido.',
     addTruck: 'Agregar un camión',
     noDrivers: 'Aún no tienes conductores. Invita a uno o elígete para conducir.',

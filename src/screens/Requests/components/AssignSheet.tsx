@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -11,6 +10,7 @@ import { FieldError } from '@/components/shared/Field';
 import { Notice } from '@/components/shared/Notice';
 import { QueryView } from '@/components/shared/QueryView';
 import { Sheet } from '@/components/shared/Sheet';
+import { InviteMemberSheet } from '@/components/team/InviteMemberSheet';
 import {
   hasDriver,
   listAssignableTrucks,
@@ -21,6 +21,7 @@ import { countMissingTrucks, type TruckRequest } from '@/domain/requests';
 import { useAssignmentCandidates, useRequest } from '@/hooks/useRequests';
 import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
+import { TruckSheet } from '@/components/fleets/TruckSheet';
 import { getData, type Schemas } from '@/services/api/client';
 
 import { useRequestText } from '../useRequestText';
@@ -29,13 +30,13 @@ import { TruckChoices } from './TruckChoices';
 export function AssignSheet(props: { request: TruckRequest; onClose: () => void }) {
   const { t } = useTranslation();
   const api = useApi();
-  const navigation = useNavigation();
   // Another dispatcher may fill the request while this sheet is open.
   const request = useRequest(props.request.id).data ?? props.request;
   const candidatesQuery = useAssignmentCandidates(request.id);
   const { fullText } = useRequestText(request);
   const [draft, setDraft] = useState<DraftPairing[]>([]);
   const [isDriverRequired, setIsDriverRequired] = useState(false);
+  const [addition, setAddition] = useState<'truck' | 'driver' | null>(null);
   const missingCount = countMissingTrucks(request);
 
   const { save, isSaving } = useSave({
@@ -49,11 +50,6 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
     onSuccess: props.onClose,
   });
 
-  function openFleet(): void {
-    props.onClose();
-    navigation.navigate('Tabs', { screen: 'OwnFleet' }, { pop: true });
-  }
-
   function renderForm(candidates: Candidates) {
     const trucks = listAssignableTrucks(candidates, request);
     if (trucks.length === 0) {
@@ -61,7 +57,11 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
       return (
         <>
           <Notice tone="accent" icon={Truck} message={t(`dispatch.assign.${reason}`)} />
-          <Button icon={Plus} label={t('dispatch.assign.addTruck')} onPress={openFleet} />
+          <Button
+            icon={Plus}
+            label={t('dispatch.assign.addTruck')}
+            onPress={() => setAddition('truck')}
+          />
         </>
       );
     }
@@ -76,7 +76,7 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
             icon={UserPlus}
             title={t('dispatch.assign.inviteDriver')}
             message={t('dispatch.assign.noDrivers')}
-            onPress={openFleet}
+            onPress={() => setAddition('driver')}
           />
         )}
         <SectionTitle
@@ -106,17 +106,21 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
 
   const closedReason = request.state === 'cancelled' ? 'request_cancelled' : 'request_filled';
   return (
-    <Sheet
-      title={t('dispatch.assign.title')}
-      subtitle={fullText}
-      hasUnsavedInput={draft.length > 0}
-      onClose={props.onClose}
-    >
-      {missingCount > 0 || isSaving ? (
-        <QueryView query={candidatesQuery}>{renderForm}</QueryView>
-      ) : (
-        <Notice message={t(`errors.${closedReason}`)} />
-      )}
-    </Sheet>
+    <>
+      <Sheet
+        title={t('dispatch.assign.title')}
+        subtitle={fullText}
+        hasUnsavedInput={draft.length > 0}
+        onClose={props.onClose}
+      >
+        {missingCount > 0 || isSaving ? (
+          <QueryView query={candidatesQuery}>{renderForm}</QueryView>
+        ) : (
+          <Notice message={t(`errors.${closedReason}`)} />
+        )}
+      </Sheet>
+      {addition === 'truck' && <TruckSheet onClose={() => setAddition(null)} />}
+      {addition === 'driver' && <InviteMemberSheet onClose={() => setAddition(null)} />}
+    </>
   );
 }
