@@ -1,8 +1,13 @@
 """Signs in and up through the API, with the code from the mail."""
 
 import re
+from datetime import timedelta
 
 import pytest
+import time_machine
+
+from loadstamp.clock import get_now
+from loadstamp.gateways.mail import MailError
 
 NEW_EMAIL = "new@example.com"
 
@@ -42,3 +47,15 @@ def visitor(client, context):
 
 def get_refusal(response):
     return response.status_code, response.json()["code"]
+
+
+@pytest.fixture
+def failing_mailer(context, monkeypatch):
+    async def refuse_mail(_mail):
+        raise MailError("The test's mail server is down.")
+
+    monkeypatch.setattr(context.mailer, "send", refuse_mail)
+
+
+def travel_forward(**duration):
+    return time_machine.travel(get_now() + timedelta(**duration))

@@ -22,6 +22,7 @@ from loadstamp.models.accounts import Company, CompanyKind, Invite, Role, User
 from loadstamp.models.fleets import FleetLink
 from loadstamp.settings import Settings
 from loadstamp.users import redemption
+from loadstamp.users.fleet_joining import activate_fleet_link, announce_fleet_link
 from loadstamp.users.offboarding import flag_for_deletion
 from loadstamp.users.service import describe_user
 
@@ -80,7 +81,7 @@ async def join_by_invite(db: AsyncSession, user: User, invite_code: str) -> Flee
     """Set the company and role of `user`. Returns the link that a fleet invite activated."""
     invite = await redemption.lock_received_invite(db, invite_code, [user.email])
     redemption.mark_redeemed(invite)
-    link = await redemption.activate_fleet_link(db, invite, None) if invite.fleet_link_id else None
+    link = await activate_fleet_link(db, invite, None) if invite.fleet_link_id else None
     user.company_id = (link and link.fleet_company_id) or invite.company_id
     user.role = invite.role
     return link
@@ -111,7 +112,7 @@ async def sign_up(
     reply = SessionOut(token=token, user=await describe_user(db, user))
     await db.commit()
     if fleet_link is not None:
-        await redemption.announce_fleet_link(context, fleet_link)
+        await announce_fleet_link(context, fleet_link)
     return reply
 
 

@@ -1,29 +1,20 @@
 """The recipient's side of an invite. An invite works only for the email that it names."""
 
 from collections.abc import Collection
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import select_colleagues
 from loadstamp.clock import get_now
 from loadstamp.context import AppContext
 from loadstamp.errors import ConflictError, ForbiddenError, NotFoundError
-from loadstamp.gateways.push import Subject
-from loadstamp.models.accounts import Company, CompanyKind, Invite, Locale, Role, User
-from loadstamp.models.fleets import FleetLink, FleetLinkProject, FleetLinkStatus
-from loadstamp.models.notifications import SubjectType
-from loadstamp.notifications.sending import NotificationText, notify_users
+from loadstamp.models.accounts import Company, Invite, Role, User
+from loadstamp.models.fleets import FleetLink
+from loadstamp.users.fleet_joining import activate_fleet_link, announce_fleet_link
 from loadstamp.users.invites import is_open_invite
 from loadstamp.users.schemas import ReceivedInviteOut
 from loadstamp.users.service import lock_company
-
-FLEET_JOINED_TEXTS = {
-    Locale.EN: ("{fleet} accepted your invite", "You can now set its rates and request trucks."),
-    Locale.ES: ("{fleet} aceptó tu invitación", "Ya puedes fijar sus tarifas y pedirle camiones."),
-}
 
 
 async def describe_received_invites(
@@ -82,61 +73,6 @@ def mark_redeemed(invite: Invite) -> None:
     if invite.redeemed_at is not None:
         raise ConflictError("invite_used", "The invite is already redeemed.")
     invite.redeemed_at = get_now()
-
-
-async def merge_fleet_links(db: AsyncSession, link: FleetLink, earlier_link: FleetLink) -> None:
-    """Replace `link` with `earlier_link`, since a fleet has one link for each contractor."""
-    if earlier_link.status == FleetLinkStatus.REMOVED:
-        await db.execute(
-            delete(FleetLinkProject).where(FleetLinkProject.fleet_link_id == earlier_link.id)
-        )
-    invited_projects = select(literal(earlier_link.id), FleetLinkProject.project_id).where(
-        FleetLinkProject.fleet_link_id == link.id
-    )
-    await db.execute(
-        insert(FleetLinkProject)
-        .from_select(["fleet_link_id", "project_id"], invited_projects)
-        .on_conflict_do_nothing()
-    )
-    await db.execute(delete(FleetLinkProject).where(FleetLinkProject.fleet_link_id == link.id))
-    await db.execute(
-        update(Invite).where(Invite.fleet_link_id == link.id).values(fleet_link_id=earlier_link.id)
-    )
-    await db.delete(link)
-
-
-async def activate_fleet_link(db: AsyncSession, invite: Invite, fleet_id: UUID | None) -> FleetLink:
-    """Link the fleet company `fleet_id`, or a new one if that is None. Does not commit."""
-    link = await db.get_one(FleetLink, invite.fleet_link_id, with_for_update=True)
-    if link.status != FleetLinkStatus.INVITED:
-        raise ConflictError("invite_revoked", f"The invite's fleet link is {link.status}.")
-    if fleet_id is None:
-        fleet = Company(name=link.company_name, kind=CompanyKind.FLEET)
-        db.add(fleet)
-        await db.flush()
-        fleet_id = fleet.id
-    earlier_link = await db.scalar(
-        select(FleetLink)
-        .where(
-            FleetLink.contractor_id == link.contractor_id, FleetLink.fleet_company_id == fleet_id
-        )
-        .with_for_update()
-    )
-    if earlier_link is not None and earlier_link is not link:
-        await merge_fleet_links(db, link, earlier_link)
-        link = earlier_link
-    link.fleet_company_id = fleet_id
-    link.status = FleetLinkStatus.ACTIVE
-    return link
-
-
-async def announce_fleet_link(context: AppContext, link: FleetLink) -> None:
-    def compose_text(locale: Locale) -> NotificationText:
-        title, body = FLEET_JOINED_TEXTS[locale]
-        return NotificationText(title.format(fleet=link.company_name), body)
-
-    managers = (User.company_id == link.contractor_id) & (User.role == Role.MANAGER)
-    await notify_users(context, managers, Subject(SubjectType.FLEET_LINK, link.id), compose_text)
 
 
 async def describe_received_invite(db: AsyncSession, invite: Invite) -> ReceivedInviteOut:

@@ -1,13 +1,10 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
-import time_machine
 from sqlalchemy import select
 
-from loadstamp.clock import get_now
 from loadstamp.models.accounts import Company
-from tests.sign_in import NEW_EMAIL, get_refusal
+from tests.sign_in import NEW_EMAIL, get_refusal, travel_forward
 
 COMPANY_BODY = {"name": "Nico Reyes", "companyName": "Example Civil"}
 
@@ -42,7 +39,7 @@ async def test_a_session_token_cannot_sign_up(job, sign_in):
 async def test_a_sign_up_token_expires_after_an_hour(visitor):
     token = (await visitor.sign_in()).json()["token"]
 
-    with time_machine.travel(get_now() + timedelta(minutes=61)):
+    with travel_forward(minutes=61):
         response = await visitor.post_with_token("/auth/sign-up", token, COMPANY_BODY)
 
     assert response.status_code == 401

@@ -1,3 +1,3 @@
-from tests.sign_in import visitor
+from tests.sign_in import failing_mailer, visitor
 
-__all__ = ["visitor"]
+__all__ = ["failing_mailer", "visitor"]
