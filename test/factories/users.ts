@@ -13,6 +13,7 @@ export function createUser(role: User['role'], overrides: Partial<User> = {}): U
     email: `${role}@example.com`,
     role,
     locale: 'en',
+    canDrive: role === 'driver',
     ...overrides,
   };
 }
