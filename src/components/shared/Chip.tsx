@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     maxWidth: 280,
     minHeight: touchTarget.minimum,

@@ -8,14 +8,16 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { spacing, tones } from '@/theme/theme';
 
 import { Column } from './Layout';
-import { getVisibleData, QueryView, StaleNotice } from './QueryView';
+import { getVisibleData, QueryView, StaleNotice, type Query } from './QueryView';
 import { useBottomInset } from './Screen';
+
+type PagingProperty = 'hasNextPage' | 'fetchNextPage' | 'isFetchingNextPage';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   'renderItem' | 'keyExtractor' | 'getItemType'
 > {
-  query: PagedQuery<unknown>;
+  query: Query<unknown> & Partial<Pick<PagedQuery<unknown>, PagingProperty>>;
   /** The rows to show: `query.data`, or rows derived from it. */
   items: Item[] | undefined;
   empty: ReactElement;
@@ -35,7 +37,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   const bottomInset = useBottomInset();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const visibleItems = getVisibleData(query) === undefined ? [] : (items ?? []);
-  const isStale = query.isError && visibleItems.length > 0;
+  const isStale = !!query.error && visibleItems.length > 0;
 
   return (
     <FlashList
@@ -52,7 +54,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
       }}
       onEndReachedThreshold={1}
       onEndReached={() => {
-        if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+        if (query.hasNextPage) void query.fetchNextPage?.({ cancelRefetch: false });
       }}
       ItemSeparatorComponent={hasGaps ? Gap : undefined}
       ListHeaderComponent={

@@ -8,7 +8,7 @@ import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
-interface Query<Data> {
+export interface Query<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;
