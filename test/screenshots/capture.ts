@@ -24,6 +24,7 @@ const ACCESSIBILITY_RULES = [
 
 /** Writes `<name>.png` to SCREENSHOT_DIRECTORY, and checks the screen's labels and contrast. */
 export async function captureScreen(page: Page, name: string) {
+  await expect(page.getByTestId('map-loading').filter({ visible: true })).toHaveCount(0);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
   await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
