@@ -1,5 +1,6 @@
 import asyncio
 from concurrent.futures import ProcessPoolExecutor
+from concurrent.futures.process import BrokenProcessPool
 from multiprocessing import get_context
 
 PDF_PROCESS_COUNT = 2
@@ -14,14 +15,26 @@ def convert_html_to_pdf(html: str) -> bytes:
     return pdf
 
 
+def create_process_pool() -> ProcessPoolExecutor:
+    return ProcessPoolExecutor(PDF_PROCESS_COUNT, mp_context=get_context("spawn"))
+
+
 class PdfRenderer:
     """Renders in child processes, because layout holds the GIL for seconds."""
 
     def __init__(self) -> None:
-        self._pool = ProcessPoolExecutor(PDF_PROCESS_COUNT, mp_context=get_context("spawn"))
+        self._pool = create_process_pool()
 
     async def render_html(self, html: str) -> bytes:
-        return await asyncio.wrap_future(self._pool.submit(convert_html_to_pdf, html))
+        """Return the PDF of `html`. If a child process has died, retry once in a new pool."""
+        pool = self._pool
+        try:
+            return await asyncio.wrap_future(pool.submit(convert_html_to_pdf, html))
+        except BrokenProcessPool:
+            # A concurrent render may have replaced the pool already.
+            if self._pool is pool:
+                self._pool = create_process_pool()
+            return await asyncio.wrap_future(self._pool.submit(convert_html_to_pdf, html))
 
     def close(self) -> None:
         self._pool.shutdown(cancel_futures=True)
