@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, any_, exists, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -31,14 +31,17 @@ LOAD_TOTAL_COLUMNS = (
 def is_ticket_of_today(projects: Iterable[Project]) -> ColumnElement[bool]:
     """Match the tickets of each project's current date, and of shifts that are still active."""
     todays_dates = {project.id: get_today(project.time_zone) for project in projects}
-    assignment_ids = select(Assignment.id).where(
+    todays_keys = list(todays_dates.items())
+    overnight_ids = select(Assignment.id).where(
         Assignment.project_id.in_(todays_dates),
-        or_(
-            tuple_(Assignment.project_id, Assignment.date).in_(list(todays_dates.items())),
-            IS_ACTIVE_ASSIGNMENT,
-        ),
+        tuple_(Assignment.project_id, Assignment.date).not_in(todays_keys),
+        IS_ACTIVE_ASSIGNMENT,
     )
-    return Ticket.assignment_id.in_(assignment_ids.correlate(None))
+    # Unlike `IN (subquery)`, `= ANY(array)` lets both sides of the OR use an index.
+    return or_(
+        tuple_(Ticket.project_id, Ticket.work_date).in_(todays_keys),
+        Ticket.assignment_id == any_(func.array(overnight_ids.correlate(None).scalar_subquery())),
+    )
 
 
 def is_listed_link(project_id: UUID) -> ColumnElement[bool]:

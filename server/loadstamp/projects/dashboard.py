@@ -8,8 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from loadstamp.authorization import select_visible_assignments, select_visible_tickets
 from loadstamp.clock import get_today
 from loadstamp.dispatch.fill import count_assigned_trucks
+from loadstamp.dispatch.request_queries import build_view_filter, select_requests
+from loadstamp.dispatch.schemas import RequestView
 from loadstamp.models.accounts import Company, User
-from loadstamp.models.dispatch import Assignment, RequestState, TruckRequest
+from loadstamp.models.dispatch import Assignment, TruckRequest
 from loadstamp.models.fleets import FleetLink, FleetLinkStatus, Rate
 from loadstamp.models.projects import Project
 from loadstamp.models.tickets import Ticket, TicketState
@@ -72,14 +74,12 @@ async def count_reviews(db: AsyncSession, tickets: Select[Ticket]) -> ReviewCoun
     return ReviewCountsOut.model_validate(counts.one())
 
 
-async def list_open_requests(db: AsyncSession, project: Project) -> list[OpenRequestOut]:
+async def list_open_requests(
+    db: AsyncSession, user: User, project: Project
+) -> list[OpenRequestOut]:
     rows = await db.scalars(
-        select(TruckRequest)
-        .where(
-            TruckRequest.project_id == project.id,
-            TruckRequest.date >= get_today(project.time_zone),
-            TruckRequest.state.in_((RequestState.OPEN, RequestState.PARTIALLY_FILLED)),
-        )
+        select_requests(user, project.id)
+        .where(build_view_filter(user, RequestView.INCOMING))
         .order_by(TruckRequest.date, TruckRequest.start_time)
     )
     requests = rows.all()
@@ -167,7 +167,7 @@ async def build_dashboard(db: AsyncSession, user: User, project: Project) -> Das
         average_cycle_seconds=await get_average_cycle_seconds(db, todays_tickets),
         hours=hours,
         review=await count_reviews(db, tickets),
-        open_requests=await list_open_requests(db, project),
+        open_requests=await list_open_requests(db, user, project),
         fleets=await list_fleet_activity(db, user, project, todays_loads),
         setup=await get_setup_progress(db, project),
     )

@@ -141,7 +141,7 @@ class DashboardOut(Schema):
     # Only the hours in which a load was dumped, in time order.
     hours: list[HourlyLoadsOut]
     review: ReviewCountsOut
-    # Unfilled requests for today or later, the earliest first.
+    # The requests that still need trucks, the earliest first.
     open_requests: list[OpenRequestOut]
     fleets: list[FleetActivityOut]
     setup: SetupProgressOut

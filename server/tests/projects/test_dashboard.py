@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 
 import pytest
@@ -82,7 +82,9 @@ async def test_review_counts_separate_verified_flagged_and_disputed(factory, job
 
 async def test_open_requests_omit_past_and_filled_ones(factory, job, get_dashboard):
     arguments = (job.project, job.load_site, job.dump_site, [job.fleet])
-    await factory.create_request(*arguments, date=job.request.date - timedelta(days=1))
+    await factory.create_request(
+        *arguments, date=date(2020, 1, 2), created_at=datetime(2020, 1, 1, tzinfo=UTC)
+    )
     await factory.create_request(*arguments, state=RequestState.FILLED)
     (request,) = (await get_dashboard())["openRequests"]
     assert (request["id"], request["assignedCount"]) == (str(job.request.id), 1)

@@ -31,6 +31,7 @@ export const projects = {
     editTitle: 'Edit project',
     save: 'Save changes',
     name: 'Project name',
+    namePlaceholder: 'Like Route 9 Widening',
     jobNumber: 'Job number',
     startDate: 'Start date',
     endDate: 'End date',
@@ -49,6 +50,7 @@ export const projects = {
   site: {
     add: { load: 'Add load site', dump: 'Add dump site' },
     name: 'Site name',
+    namePlaceholder: { load: 'Like Ridge Quarry', dump: 'Like North Fill' },
     map: 'Site map',
     pin: 'Site pin',
     pinHint: 'Tap the map to pin the site',
@@ -99,6 +101,7 @@ export const projects = {
     fleetsToday: 'Fleets today',
     trucksOnShift_one: '{{count, number}} truck on shift',
     trucksOnShift_other: '{{count, number}} trucks on shift',
+    noWork: 'No work today',
     links: {
       map: 'Map',
       tickets: 'Tickets',
@@ -113,9 +116,9 @@ export const projects = {
   steps: {
     title: 'Next steps',
     addSite: { title: 'Add the other site', hint: 'A haul needs a load site and a dump site.' },
-    inviteFleet: { title: 'Add a fleet', hint: 'Invite the company that will haul for you.' },
+    inviteFleet: { title: 'Add a fleet', hint: 'Invite the company that hauls.' },
     awaitFleet: { title: 'Waiting for your fleet', hint: 'Its dispatcher joins with your code.' },
-    setRate: { title: 'Set a rate', hint: 'A fleet has no rate, so it can’t be invoiced.' },
+    setRate: { title: 'Set a rate', hint: 'A fleet has no rate to invoice at.' },
     requestTrucks: { title: 'Request trucks', hint: 'Say how many you need, and when.' },
   },
   currencies: {

@@ -33,6 +33,7 @@ export const projects: typeof english = {
     editTitle: 'Editar proyecto',
     save: 'Guardar cambios',
     name: 'Nombre del proyecto',
+    namePlaceholder: 'Como Ampliación Ruta 9',
     jobNumber: 'Número de obra',
     startDate: 'Fecha de inicio',
     endDate: 'Fecha de fin',
@@ -51,6 +52,7 @@ export const projects: typeof english = {
   site: {
     add: { load: 'Agregar sitio de carga', dump: 'Agregar sitio de descarga' },
     name: 'Nombre del sitio',
+    namePlaceholder: { load: 'Como Cantera El Risco', dump: 'Como Relleno Norte' },
     map: 'Mapa del sitio',
     pin: 'Marcador del sitio',
     pinHint: 'Toca el mapa para marcar el sitio',
@@ -101,6 +103,7 @@ export const projects: typeof english = {
     fleetsToday: 'Flotas hoy',
     trucksOnShift_one: '{{count, number}} camión en turno',
     trucksOnShift_other: '{{count, number}} camiones en turno',
+    noWork: 'Sin trabajo hoy',
     links: {
       map: 'Mapa',
       tickets: 'Boletas',

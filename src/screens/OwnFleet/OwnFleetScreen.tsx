@@ -1,10 +1,11 @@
-import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TruckSheet } from '@/components/fleets/TruckSheet';
 import { Chip, ChipRow } from '@/components/shared/Chip';
 import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
@@ -15,18 +16,15 @@ import { touchTarget } from '@/theme/theme';
 
 import { ContractorList } from './components/ContractorList';
 import { TruckList } from './components/TruckList';
-import { TruckSheet } from './components/TruckSheet';
 
 const SECTIONS = ['trucks', 'drivers', 'contractors'] as const;
 
-type OwnFleetScreenProps = StaticScreenProps<{ section?: (typeof SECTIONS)[number] } | undefined>;
-
-export function OwnFleetScreen({ route }: OwnFleetScreenProps) {
+export function OwnFleetScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { company } = useUser();
-  const section = SECTIONS.find((value) => value === route.params?.section) ?? 'trucks';
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('trucks');
   const [isAdding, setIsAdding] = useState(false);
 
   function startAdding(): void {
@@ -64,7 +62,7 @@ export function OwnFleetScreen({ route }: OwnFleetScreenProps) {
               key={value}
               label={t(`fleets.own.sections.${value}`)}
               isSelected={value === section}
-              onPress={() => navigation.dispatch(CommonActions.setParams({ section: value }))}
+              onPress={() => setSection(value)}
             />
           ))}
         </ChipRow>

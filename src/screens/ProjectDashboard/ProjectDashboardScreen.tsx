@@ -45,7 +45,7 @@ export function ProjectDashboardScreen({ route }: StaticScreenProps<{ projectId:
           <>
             {isActive ? (
               <>
-                <NextStepsCard dashboard={data} />
+                {!data.setup.hasRequest && <NextStepsCard dashboard={data} />}
                 <StatusTiles projectId={projectId} />
               </>
             ) : (
@@ -58,6 +58,7 @@ export function ProjectDashboardScreen({ route }: StaticScreenProps<{ projectId:
             )}
             <TodayCard dashboard={data} />
             <AttentionCard dashboard={data} />
+            {isActive && data.setup.hasRequest && <NextStepsCard dashboard={data} />}
             <LinkGrid projectId={projectId} />
             <FleetActivity fleets={data.fleets} />
           </>

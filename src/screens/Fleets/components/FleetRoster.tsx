@@ -2,6 +2,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableListCard } from '@/components/fleets/ExpandableListCard';
 import { TruckRow } from '@/components/fleets/TruckRow';
 import { ListCard } from '@/components/shared/Card';
 import { SectionTitle } from '@/components/shared/Details';
@@ -18,19 +19,22 @@ export function FleetRoster({
   return (
     <>
       <SectionTitle title={t('fleets.own.sections.trucks')} />
-      <ListCard>
-        {trucks.map((truck) => (
-          <TruckRow key={truck.id} truck={truck} />
-        ))}
-        {trucks.length === 0 && (
+      {trucks.length > 0 ? (
+        <ExpandableListCard
+          items={trucks}
+          initialRowCount={8}
+          renderItem={(truck) => <TruckRow key={truck.id} truck={truck} />}
+        />
+      ) : (
+        <ListCard>
           <ListRow
             icon={Truck}
             tone="neutral"
             title={t('fleets.detail.noTrucks')}
             subtitle={t('fleets.detail.noTrucksHint')}
           />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
       {dispatchers.length > 0 && (
         <>
           <SectionTitle title={t('fleets.detail.dispatchers')} />

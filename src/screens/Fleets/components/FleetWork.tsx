@@ -4,7 +4,8 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ListCard } from '@/components/shared/Card';
+import { ExpandableListCard } from '@/components/fleets/ExpandableListCard';
+import { Card } from '@/components/shared/Card';
 import { SectionTitle, Stat } from '@/components/shared/Details';
 import { Column, Divider, Row } from '@/components/shared/Layout';
 import { ListRow } from '@/components/shared/ListRow';
@@ -57,20 +58,20 @@ export function ActiveAssignments({ link: { activeAssignments } }: LinkProps) {
   return (
     <>
       <SectionTitle title={t('fleets.detail.onShift')} />
-      <ListCard>
-        {activeAssignments.map(
-          ({ id, projectId, projectName, truckId, truckNumber, driverName }) => (
-            <ListRow
-              key={id}
-              icon={Navigation}
-              tone="enRoute"
-              title={joinDetails(t('common.truck', { number: truckNumber }), driverName)}
-              subtitle={projectName}
-              onPress={() => navigation.navigate('LiveMap', { projectId, truckId })}
-            />
-          ),
+      <ExpandableListCard
+        items={activeAssignments}
+        initialRowCount={8}
+        renderItem={({ id, projectId, projectName, truckId, truckNumber, driverName }) => (
+          <ListRow
+            key={id}
+            icon={Navigation}
+            tone="enRoute"
+            title={joinDetails(t('common.truck', { number: truckNumber }), driverName)}
+            subtitle={projectName}
+            onPress={() => navigation.navigate('LiveMap', { projectId, truckId })}
+          />
         )}
-      </ListCard>
+      />
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import type * as z from 'zod/mini';
 
 import { Button } from '@/components/shared/Button';
 import { DateField } from '@/components/shared/DateField';
@@ -32,7 +30,7 @@ export function RateSheet({ project, fleetCompanyId, onClose }: RateSheetProps) 
   const { formatRate } = useFormat();
   const api = useApi();
   const isManager = useHasRole('manager');
-  const [id] = useState(useServices().createId);
+  const { createId } = useServices();
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(rateSchema),
@@ -44,10 +42,7 @@ export function RateSheet({ project, fleetCompanyId, onClose }: RateSheetProps) 
     },
   });
   const { save, isSaving } = useSave({
-    request: (values: z.output<typeof rateSchema>) =>
-      getData(
-        api.POST('/rates', { body: { ...values, id, projectId: project.id, fleetCompanyId } }),
-      ),
+    request: (body: Schemas['RateCreate']) => getData(api.POST('/rates', { body })),
     onSuccess(rate) {
       toast.success(t('fleets.rate.saved', { rate: formatRate(rate) }));
       onClose();
@@ -105,7 +100,9 @@ export function RateSheet({ project, fleetCompanyId, onClose }: RateSheetProps) 
           <Button
             label={t('fleets.rate.save')}
             isLoading={isSaving}
-            onPress={handleSubmit((values) => save(values))}
+            onPress={handleSubmit((values) =>
+              save({ ...values, id: createId(), projectId: project.id, fleetCompanyId }),
+            )}
           />
         </>
       )}

@@ -2,15 +2,57 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableListCard } from '@/components/fleets/ExpandableListCard';
 import { TruckRow } from '@/components/fleets/TruckRow';
-import { ListCard } from '@/components/shared/Card';
+import { TruckSheet } from '@/components/fleets/TruckSheet';
+import { AppText } from '@/components/shared/AppText';
 import { SectionTitle } from '@/components/shared/Details';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { QueryView } from '@/components/shared/QueryView';
+import { SearchField } from '@/components/shared/TextField';
 import { useTrucks } from '@/hooks/useFleets';
 import type { Schemas } from '@/services/api/client';
 
-import { TruckSheet } from './TruckSheet';
+const MIN_TRUCK_COUNT_FOR_SEARCH = 10;
+
+interface SearchableTrucksProps {
+  trucks: Schemas['TruckOut'][];
+  onEdit: (truck: Schemas['TruckOut']) => void;
+}
+
+function SearchableTrucks({ trucks, onEdit }: SearchableTrucksProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const matches = trucks.filter(({ number, plate }) =>
+    `${number} ${plate}`.toLowerCase().includes(searchText.trim().toLowerCase()),
+  );
+
+  return (
+    <>
+      <SectionTitle title={t('common.truckCount', { count: trucks.length })} />
+      {(trucks.length >= MIN_TRUCK_COUNT_FOR_SEARCH || searchText !== '') && (
+        <SearchField
+          isOnBackdrop
+          placeholder={t('fleets.own.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      {matches.length > 0 ? (
+        <ExpandableListCard
+          items={matches}
+          renderItem={(truck) => (
+            <TruckRow key={truck.id} truck={truck} onPress={() => onEdit(truck)} />
+          )}
+        />
+      ) : (
+        <AppText variant="caption" align="center">
+          {t('common.noMatches')}
+        </AppText>
+      )}
+    </>
+  );
+}
 
 export function TruckList({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation();
@@ -21,14 +63,7 @@ export function TruckList({ onAdd }: { onAdd: () => void }) {
       <QueryView query={useTrucks()}>
         {(trucks) =>
           trucks.length > 0 ? (
-            <>
-              <SectionTitle title={t('common.truckCount', { count: trucks.length })} />
-              <ListCard>
-                {trucks.map((truck) => (
-                  <TruckRow key={truck.id} truck={truck} onPress={() => setEditedTruck(truck)} />
-                ))}
-              </ListCard>
-            </>
+            <SearchableTrucks trucks={trucks} onEdit={setEditedTruck} />
           ) : (
             <EmptyState
               title={t('fleets.own.noTrucksTitle')}

@@ -13,6 +13,13 @@ export function FleetActivity({ fleets }: { fleets: Schemas['FleetActivityOut'][
   const { formatLoadTotals } = useFormat();
   const navigation = useNavigation();
 
+  function describeActivity(fleet: Schemas['FleetActivityOut']): string {
+    if (fleet.activeTruckCount === 0 && fleet.loadCount === 0)
+      return t('projects.dashboard.noWork');
+    const trucks = t('projects.dashboard.trucksOnShift', { count: fleet.activeTruckCount });
+    return `${trucks}\n${formatLoadTotals(fleet)}`;
+  }
+
   if (fleets.length === 0) return null;
   return (
     <>
@@ -24,10 +31,7 @@ export function FleetActivity({ fleets }: { fleets: Schemas['FleetActivityOut'][
             icon={Truck}
             tone={fleet.activeTruckCount ? 'accent' : 'neutral'}
             title={fleet.name}
-            subtitle={[
-              t('projects.dashboard.trucksOnShift', { count: fleet.activeTruckCount }),
-              formatLoadTotals(fleet),
-            ].join('\n')}
+            subtitle={describeActivity(fleet)}
             onPress={() => navigation.navigate('FleetDetail', { fleetLinkId: fleet.fleetLinkId })}
           />
         ))}

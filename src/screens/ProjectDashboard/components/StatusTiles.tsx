@@ -44,12 +44,10 @@ export function StatusTiles({ projectId }: { projectId: string }) {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 68,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.md,
   },
 });

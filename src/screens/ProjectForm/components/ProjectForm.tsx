@@ -6,18 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
 import { DiscardGuard } from '@/components/shared/DiscardGuard';
 import { Column } from '@/components/shared/Layout';
 import { Screen } from '@/components/shared/Screen';
+import { FormTextField } from '@/components/shared/TextField';
 import { getDeviceTimeZone, getToday } from '@/domain/dates';
+import { MAX_NAME_LENGTH } from '@/domain/fieldSchemas';
 import { projectSchema, type ProjectValues } from '@/domain/projects';
 import { useOpenProjectScreen } from '@/hooks/useProjectNavigation';
 import { useApi, useServices } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { getData, type Schemas } from '@/services/api/client';
 
-import { DetailsCard } from './DetailsCard';
 import { ProjectStatusButton } from './ProjectStatusButton';
+import { ScheduleCard } from './ScheduleCard';
 import { SiteEditor, type EditedSite } from './SiteEditor';
 import { SitesCard } from './SitesCard';
 import { SuperintendentsCard } from './SuperintendentsCard';
@@ -89,13 +92,31 @@ export function ProjectForm({ project }: { project?: Schemas['ProjectOut'] }) {
             />
           }
         >
-          <DetailsCard control={control} />
+          <Card>
+            <FormTextField
+              control={control}
+              name="name"
+              label={t('projects.form.name')}
+              placeholder={t('projects.form.namePlaceholder')}
+              autoCapitalize="words"
+              maxLength={MAX_NAME_LENGTH}
+            />
+            <FormTextField
+              control={control}
+              name="jobNumber"
+              label={t('projects.form.jobNumber')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              maxLength={MAX_NAME_LENGTH}
+            />
+          </Card>
           <SitesCard
             sites={sites.value}
             error={sitesState.error?.message}
             onAdd={(type) => setEditedSite({ id: createId(), type })}
             onEdit={setEditedSite}
           />
+          <ScheduleCard control={control} />
           <SuperintendentsCard control={control} />
           {project && <ProjectStatusButton project={project} />}
         </Screen>

@@ -85,6 +85,7 @@ export function SiteEditor({ site, otherSites, onSave, onRemove, onClose }: Site
           control={control}
           name="name"
           label={t('projects.site.name')}
+          placeholder={t(`projects.site.namePlaceholder.${site.type}`)}
           autoCapitalize="words"
           enterKeyHint="done"
           maxLength={MAX_NAME_LENGTH}

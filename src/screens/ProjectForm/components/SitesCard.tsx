@@ -16,6 +16,9 @@ import { joinDetails } from '@/i18n/formatter';
 import { SITE_APPEARANCES } from '@/theme/appearances';
 import { radius } from '@/theme/theme';
 
+/** Leaves room for the label below the lowest circle. */
+const MAP_INSETS = { top: 0, bottom: 24 };
+
 interface SitesCardProps {
   sites: SiteValues[];
   error?: string;
@@ -45,6 +48,7 @@ export function SitesCard({ sites, error, onAdd, onEdit }: SitesCardProps) {
               isInteractive={false}
               accessibilityLabel={t('projects.form.sitesMap')}
               initialPoints={sites}
+              insets={MAP_INSETS}
               circles={sites.map(createSiteCircle)}
               style={StyleSheet.absoluteFill}
             />
@@ -85,5 +89,5 @@ export function SitesCard({ sites, error, onAdd, onEdit }: SitesCardProps) {
 }
 
 const styles = StyleSheet.create({
-  mapFrame: { height: 180, overflow: 'hidden', borderRadius: radius.field },
+  mapFrame: { height: 200, overflow: 'hidden', borderRadius: radius.field },
 });

@@ -6,33 +6,16 @@ import { Card } from '@/components/shared/Card';
 import { DateField } from '@/components/shared/DateField';
 import { Column, Row } from '@/components/shared/Layout';
 import { SelectField } from '@/components/shared/SelectField';
-import { FormTextField } from '@/components/shared/TextField';
-import { MAX_NAME_LENGTH } from '@/domain/fieldSchemas';
 import { CURRENCIES, type ProjectValues } from '@/domain/projects';
 
 import { TimeZoneField } from './TimeZoneField';
 
-export function DetailsCard({ control }: { control: Control<ProjectValues> }) {
+export function ScheduleCard({ control }: { control: Control<ProjectValues> }) {
   const { t } = useTranslation();
   const [timeZone, startDate] = useWatch({ control, name: ['timeZone', 'startDate'] });
 
   return (
     <Card>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('projects.form.name')}
-        autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="jobNumber"
-        label={t('projects.form.jobNumber')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={MAX_NAME_LENGTH}
-      />
       <Controller
         control={control}
         name="startDate"

@@ -4,12 +4,11 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
-import { Chip } from '@/components/shared/Chip';
-import { Field } from '@/components/shared/Field';
 import { Column, Row } from '@/components/shared/Layout';
 import { Sheet } from '@/components/shared/Sheet';
 import { FormTextField } from '@/components/shared/TextField';
-import { MAX_TRUCK_LABEL_LENGTH, TRUCK_TYPES, truckSchema } from '@/domain/fleets';
+import { TruckTypeField } from '@/components/shared/TruckTypeField';
+import { MAX_TRUCK_LABEL_LENGTH, truckSchema } from '@/domain/fleets';
 import { useApi, useServices } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { describeError } from '@/i18n/describeError';
@@ -83,19 +82,11 @@ export function TruckSheet({ truck, onClose }: TruckSheetProps) {
         control={control}
         name="type"
         render={({ field }) => (
-          <Field label={t('fleets.truck.type')}>
-            <Row wrap>
-              {TRUCK_TYPES.map((type) => (
-                <Chip
-                  key={type}
-                  isOnSurface
-                  label={t(`common.truckType.${type}`)}
-                  isSelected={type === field.value}
-                  onPress={() => field.onChange(type)}
-                />
-              ))}
-            </Row>
-          </Field>
+          <TruckTypeField
+            label={t('fleets.truck.type')}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <FormTextField
