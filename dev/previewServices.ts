@@ -4,9 +4,16 @@ import { randomUUID } from 'expo-crypto';
 import { createSocketRealtime } from '@/services/realtime/socketRealtime';
 import type { Services } from '@/services/services';
 
+import type { DevPlatform } from './devPlatform';
 import { API_PORT } from './ports';
 import { browserConnectivity } from './standIns/connectivity';
-import { createPreviewLocation } from './standIns/location';
+import {
+  createPreviewLocation,
+  getPreviewLocationIssue,
+  getPreviewTruckPosition,
+  movePreviewTruck,
+  setPreviewLocationIssue,
+} from './standIns/location';
 import { PreviewMap } from './standIns/map/PreviewMap';
 import { createPreviewPhotos } from './standIns/photos';
 import { createPreviewPush } from './standIns/push';
@@ -17,7 +24,7 @@ import { PreviewTimePicker } from './standIns/PreviewTimePicker';
 const API_URL_KEY = 'dev.apiUrl';
 
 /** In the browser preview: stand-ins for every adapter that needs a phone. */
-export function createDevServices(): Services {
+function createPreviewServices(): Services {
   const apiUrl = localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:${API_PORT}`;
   return {
     apiUrl,
@@ -34,5 +41,13 @@ export function createDevServices(): Services {
     createId: randomUUID,
     Map: PreviewMap,
     TimePicker: PreviewTimePicker,
+  };
+}
+
+export function createDevPlatform(): DevPlatform {
+  return {
+    services: createPreviewServices(),
+    truck: { getPosition: getPreviewTruckPosition, setPosition: movePreviewTruck },
+    locationIssue: { get: getPreviewLocationIssue, set: setPreviewLocationIssue },
   };
 }

@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -54,3 +55,19 @@ def open_temporary_database() -> Iterator[str]:
         with connect_to_maintenance_database(database_url) as connection:
             statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
             connection.execute(statement.format(sql.Identifier(name)))
+
+
+@contextmanager
+def exit_without_postgresql() -> Iterator[None]:
+    try:
+        yield
+    except psycopg.OperationalError:
+        sys.exit(
+            "Cannot connect to PostgreSQL: start it, or set DATABASE_URL to "
+            "postgresql://user:password@host:5432/loadstamp_dev."
+        )
+
+
+if __name__ == "__main__":
+    with exit_without_postgresql():
+        prepare_database(get_dev_database_url())
