@@ -1,7 +1,17 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { Screen } from '@/components/shared/Screen';
+import { useProjects } from '@/hooks/useProjects';
+import { useUser } from '@/hooks/useSession';
 
-export function InvoiceListScreen(_props: StaticScreenProps<{ projectId?: string } | undefined>) {
-  return <Screen title="InvoiceList">{null}</Screen>;
+import { InvoiceBrowser } from './components/InvoiceBrowser';
+
+export function InvoiceListScreen({
+  route,
+}: StaticScreenProps<{ projectId?: string } | undefined>) {
+  const projectId = route.params?.projectId;
+  const { company } = useUser();
+  const project = useProjects().data?.find(({ id }) => id === projectId);
+  return (
+    <InvoiceBrowser projectId={projectId} subtitle={projectId ? project?.name : company.name} />
+  );
 }

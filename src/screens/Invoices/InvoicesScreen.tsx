@@ -1,9 +1,7 @@
-import { Screen } from '@/components/shared/Screen';
+import { useUser } from '@/hooks/useSession';
+
+import { InvoiceBrowser } from './components/InvoiceBrowser';
 
 export function InvoicesScreen() {
-  return (
-    <Screen isTopLevel title="Invoices">
-      {null}
-    </Screen>
-  );
+  return <InvoiceBrowser isTopLevel subtitle={useUser().company.name} />;
 }

@@ -1,0 +1,35 @@
+import { createBillingScenario, tapButton } from './billingScenario';
+import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
+
+const VARIANTS = [
+  { locale: 'en', suffix: '', options: {} },
+  { locale: 'es', suffix: '-es', options: SMALL_SPANISH_PHONE },
+] as const;
+
+for (const { locale, suffix, options } of VARIANTS) {
+  test(`reports in ${locale}`, async ({ apiUrl, openApp }) => {
+    const { manager, project } = await createBillingScenario(apiUrl, locale);
+    const page = await openApp(manager, `/projects/${project.id}/reports`, options);
+
+    await expect(page.getByText(/^(By fleet|Por flota)$/)).toBeVisible();
+    await captureScreen(page, `reports${suffix}`);
+    await tapButton(page, /Compare by|Comparar por/);
+    await captureScreen(page, `reports-measure${suffix}`);
+    await page.getByRole('radio', { name: /Wait time|Espera/ }).click();
+    await page.getByText(/^(Fill dirt|Tierra de relleno)$/).scrollIntoViewIfNeeded();
+    await captureScreen(page, `reports-wait${suffix}`);
+
+    await tapButton(page, /All trucks|Todos los camiones/);
+    await captureScreen(page, `reports-trucks${suffix}`);
+    await tapButton(page, /(Truck|Camión) 214/);
+    await captureScreen(page, `reports-truck${suffix}`);
+    await tapButton(page, /^(Close|Cerrar)$/);
+    await tapButton(page, /^(Back|Atrás|Volver)$/);
+
+    await page.getByRole('radio', { name: /^(Today|Hoy)$/ }).click();
+    await expect(page.getByText(/No completed loads|Sin cargas completadas/)).toBeVisible();
+    await captureScreen(page, `reports-empty${suffix}`);
+    if (locale === 'en')
+      await captureQueryStates(page, 'reports', /report$/, { canBeDenied: true });
+  });
+}
