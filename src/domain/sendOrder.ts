@@ -9,13 +9,12 @@ import {
 import type { DriverTicket, Work } from './work';
 import { findOpenTicket } from './workQueries';
 
-/** In order of priority. */
+/** A server error holds up only the operations of its own lane. */
 export type Lane = 'position' | 'liveStatus' | 'ordered' | 'statuses' | 'pings' | 'photos';
 
-export interface Batch {
+export interface Delivery {
   lane: Lane;
-  /** These are independent of each other, and may be sent at once. */
-  operations: QueuedOperation[];
+  operation: QueuedOperation;
 }
 
 interface QueueView {
@@ -64,8 +63,8 @@ function selectLiveStatus(statuses: OperationOf<'status'>[], { shift }: Work): Q
   return Date.parse(latest.at) > shift.status.at ? [latest] : [];
 }
 
-/** Returns what to send next, or null when nothing can be sent. */
-export function selectNextBatch(view: QueueView): Batch | null {
+/** Returns what to send next. The deliveries are independent, and may be sent at once. */
+export function selectNextBatch(view: QueueView): Delivery[] {
   const { waiting } = partitionQueue(view.operations);
   // The server stores positions and statuses only within a shift that it knows.
   const unstartedIds = filterByKind(waiting, 'startShift').map(({ assignmentId }) => assignmentId);
@@ -77,16 +76,18 @@ export function selectNextBatch(view: QueueView): Batch | null {
     ({ ticketId }) => !unsentTicketIds.includes(ticketId),
   );
 
-  const batches: Batch[] = [
-    { lane: 'position', operations: selectPosition(chunks, view) },
-    { lane: 'liveStatus', operations: selectLiveStatus(statuses, view.confirmedWork) },
-    { lane: 'ordered', operations: selectOrdered(waiting, view.confirmedWork) },
-    { lane: 'statuses', operations: statuses.slice(0, MAX_CONCURRENT_REQUEST_COUNT) },
-    { lane: 'pings', operations: chunks.slice(0, MAX_CONCURRENT_REQUEST_COUNT) },
-    { lane: 'photos', operations: photos.slice(0, 1) },
+  const assignLane = (lane: Lane, operations: QueuedOperation[]) =>
+    view.skippedLanes.has(lane) ? [] : operations.map((operation) => ({ lane, operation }));
+  const batchesByPriority = [
+    assignLane('position', selectPosition(chunks, view)),
+    assignLane('liveStatus', selectLiveStatus(statuses, view.confirmedWork)),
+    [
+      ...assignLane('ordered', selectOrdered(waiting, view.confirmedWork)),
+      ...assignLane('statuses', statuses),
+    ],
+    assignLane('pings', chunks),
+    assignLane('photos', photos.slice(0, 1)),
   ];
-  return (
-    batches.find(({ lane, operations }) => operations.length > 0 && !view.skippedLanes.has(lane)) ??
-    null
-  );
+  const batch = batchesByPriority.find((deliveries) => deliveries.length > 0) ?? [];
+  return batch.slice(0, MAX_CONCURRENT_REQUEST_COUNT);
 }

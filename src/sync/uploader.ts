@@ -77,17 +77,17 @@ export function createUploader(
       const { operations } = store.getState();
       const confirmedWork = getConfirmedWork();
       const batch = selectNextBatch({ operations, confirmedWork, lastPositionAt, skippedLanes });
-      if (!batch) break;
-      const results = await Promise.allSettled(
-        batch.operations.map((operation) => deliverOperation(transport, operation, batch.lane)),
+      if (batch.length === 0) break;
+      const deliveries = batch.map(({ operation, lane }) =>
+        deliverOperation(transport, operation, lane).catch((error: unknown) => {
+          if (!(error instanceof ApiError && error.status >= 500)) throw error;
+          skippedLanes.add(lane);
+          laneError = error;
+        }),
       );
-      for (const result of results) {
-        if (result.status === 'fulfilled') continue;
-        if (!(result.reason instanceof ApiError && result.reason.status >= 500))
-          throw result.reason;
-        skippedLanes.add(batch.lane);
-        laneError = result.reason;
-      }
+      // No request may still be in flight when a failure ends the pass.
+      await Promise.allSettled(deliveries);
+      await Promise.all(deliveries);
     }
     return laneError;
   }

@@ -19,11 +19,3 @@ export async function startFakeShift(
   server.requests.length = 0;
   return { phone, server };
 }
-
-export async function waitUntil(isDone: () => boolean, timeoutMs = 5000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!isDone()) {
-    if (Date.now() > deadline) throw new Error(`Condition not met within ${timeoutMs} ms.`);
-    await new Promise((resolve) => setTimeout(resolve, 5));
-  }
-}

@@ -4,7 +4,8 @@ import { ApiError } from '@/services/api/errors';
 import { FILL, moveNorth } from '../../../test/factories/driver';
 import { createUser } from '../../../test/factories/users';
 import { FakeDriverApi } from '../../../test/fakes/driverApi';
-import { startFakeShift, waitUntil } from '../../../test/support/fakeDriverShift';
+import { startFakeShift } from '../../../test/support/fakeDriverShift';
+import { waitUntil } from '../../../test/support/waitUntil';
 
 const FAST_RETRY = { minRetryDelayMs: 5, maxRetryDelayMs: 20 };
 const ROAD = moveNorth(FILL, 2000);

@@ -10,7 +10,8 @@ import {
 } from '../../../test/factories/driver';
 import { FakeDriverApi } from '../../../test/fakes/driverApi';
 import { createFakePush } from '../../../test/fakes/push';
-import { startFakeShift, waitUntil } from '../../../test/support/fakeDriverShift';
+import { startFakeShift } from '../../../test/support/fakeDriverShift';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { startDumpReminders } from '../dumpReminders';
 
 const ROAD = moveNorth(QUARRY, 1500);
