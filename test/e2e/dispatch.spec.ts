@@ -102,3 +102,27 @@ test('a manager repeats a request for the next day and cancels the copy', async 
     { state: 'partially_filled', quantity: 3 },
   ]);
 });
+
+test('an owner-operator adds their first truck from the assign sheet and drives it', async ({
+  apiUrl,
+  openApp,
+}) => {
+  const manager = await createManager(apiUrl);
+  const project = await createProject(manager);
+  const dispatcher = await inviteFleet(manager, project.id);
+  await createRequest(manager, project, dispatcher);
+  const page = await openApp(dispatcher);
+
+  await page.getByRole('button', { name: 'Accept and assign' }).click();
+  await page.getByRole('button', { name: 'Add a truck' }).click();
+  await page.getByRole('textbox', { name: 'Truck number' }).fill('7');
+  await page.getByRole('textbox', { name: 'License plate' }).fill('HL 7');
+  await page.getByRole('textbox', { name: 'Capacity (tons)' }).fill('18');
+  await page.getByRole('button', { name: 'Save truck' }).click();
+  await page.getByRole('checkbox', { name: 'Truck 7' }).click();
+  await page.getByRole('button', { name: 'Driver of truck 7' }).click();
+  await page.getByRole('radio', { name: 'Dana Ortiz (you)' }).click();
+  await page.getByRole('button', { name: 'Assign 1 truck' }).click();
+
+  await expect(page.getByText('1 of 3 assigned')).toBeVisible();
+});

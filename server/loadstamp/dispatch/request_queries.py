@@ -60,34 +60,42 @@ def build_project_date(instant: datetime | SQLColumnExpression[datetime]) -> Col
     return cast(func.timezone(Project.time_zone, instant), Date)
 
 
+def has_answer(user: User, answer: FleetAnswer) -> ColumnElement[bool]:
+    """Match the requests with `answer` from a dispatcher's own fleet, or else from any fleet."""
+    request_ids = select(RequestFleet.request_id).where(RequestFleet.answer == answer)
+    if user.role == Role.DISPATCHER:
+        request_ids = request_ids.where(RequestFleet.fleet_company_id == user.company_id)
+    return TruckRequest.id.in_(request_ids)
+
+
 def build_view_filter(user: User, view: RequestView) -> ColumnElement[bool]:
     """Match the requests of `view`, in a select that joins `Project`."""
     now = get_now()
-    is_upcoming = TruckRequest.date >= build_project_date(now)
+    # No time zone is on an earlier date, so this bound skips older rows without converting them.
+    earliest_date = now.date() - timedelta(days=1)
+    is_upcoming = and_(
+        TruckRequest.date >= earliest_date, TruckRequest.date >= build_project_date(now)
+    )
     is_backdated = and_(
-        TruckRequest.date < build_project_date(TruckRequest.created_at),
         TruckRequest.created_at > now - BACKDATED_REQUEST_TIMEOUT,
+        TruckRequest.date < build_project_date(TruckRequest.created_at),
     )
-    answers = select(RequestFleet).where(
-        RequestFleet.request_id == TruckRequest.id,
-        build_work_scope(user, TruckRequest.project_id, RequestFleet.fleet_company_id),
-    )
-    is_unanswered = answers.where(RequestFleet.answer == FleetAnswer.PENDING).exists()
+    is_unanswered = has_answer(user, FleetAnswer.PENDING)
     is_incoming = and_(
         TruckRequest.state.in_([RequestState.OPEN, RequestState.PARTIALLY_FILLED]),
         Project.status == ProjectStatus.ACTIVE,
         or_(is_upcoming, and_(is_backdated, is_unanswered)),
     )
     if user.role == Role.DISPATCHER:
-        is_incoming &= ~answers.where(RequestFleet.answer == FleetAnswer.DECLINED).exists()
+        is_incoming &= ~has_answer(user, FleetAnswer.DECLINED)
 
-    assignments = select_visible_assignments(user).where(Assignment.request_id == TruckRequest.id)
+    request_ids = select_visible_assignments(user).with_only_columns(Assignment.request_id)
     is_scheduled = or_(
-        assignments.where(Assignment.state == AssignmentState.ACTIVE).exists(),
+        TruckRequest.id.in_(request_ids.where(Assignment.state == AssignmentState.ACTIVE)),
         and_(
             is_upcoming,
             TruckRequest.state != RequestState.CANCELLED,
-            assignments.where(is_filling()).exists(),
+            TruckRequest.id.in_(request_ids.where(Assignment.date >= earliest_date, is_filling())),
         ),
     )
     return {

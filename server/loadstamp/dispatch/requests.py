@@ -12,6 +12,7 @@ from loadstamp.authorization import (
     select_visible_projects,
     select_visible_requests,
 )
+from loadstamp.clock import get_today
 from loadstamp.context import AppContext
 from loadstamp.dispatch.announcements import (
     is_requested_dispatcher,
@@ -27,12 +28,14 @@ from loadstamp.models.accounts import Company, User
 from loadstamp.models.dispatch import (
     Assignment,
     AssignmentState,
+    EndReason,
     FleetAnswer,
     RequestFleet,
     RequestState,
     TruckRequest,
 )
 from loadstamp.models.projects import Project, ProjectStatus, Site, SiteType
+from loadstamp.tracking.shifts import end_assignments
 
 
 def require_active_project(project: Project) -> None:
@@ -108,6 +111,10 @@ async def cancel_request(
     request.state = RequestState.CANCELLED
     is_on_request = Assignment.request_id == request.id
     withdrawn = await withdraw_assignments(db, is_on_request, include_active=False)
+    if request.date >= get_today(project.time_zone):
+        # A paused shift could otherwise start again on its work date.
+        is_paused = is_on_request & (Assignment.state == AssignmentState.ENDED)
+        withdrawn += await end_assignments(db, is_paused, EndReason.CANCELLED)
     active_driver_ids = await db.scalars(
         select(Assignment.driver_id).where(
             is_on_request, Assignment.state == AssignmentState.ACTIVE

@@ -185,3 +185,12 @@ async def test_cancelling_notifies_the_fleet_and_its_drivers(context, job, manag
     await manager.post(f"/truck-requests/{job.request.id}/cancel")
     user_ids = [str(user_id) for push in context.push.sent_pushes for user_id in push.user_ids]
     assert sorted(user_ids) == sorted([driver_id, str(job.driver.id), str(job.dispatcher.id)])
+
+
+async def test_paused_shift_cannot_resume_after_cancelling(job, manager, sign_in):
+    driver = await sign_in(job.driver)
+    path = f"/assignments/{job.assignment.id}"
+    await driver.post(f"{path}/end", json={"endedAt": get_now().isoformat()})
+    await manager.post(f"/truck-requests/{job.request.id}/cancel")
+    reply = await driver.post(f"{path}/start", json={"startedAt": get_now().isoformat()})
+    assert (reply.json()["state"], reply.json()["endReason"]) == ("ended", "cancelled")

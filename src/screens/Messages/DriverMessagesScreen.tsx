@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { PagedList } from '@/components/shared/PagedList';
 import { Screen } from '@/components/shared/Screen';
 import { useMessageFeed } from '@/hooks/useMessages';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useUser } from '@/hooks/useSession';
 
 import { MessageContent } from './components/MessageContent';
@@ -43,7 +42,7 @@ export function DriverMessagesScreen() {
   return (
     <Screen isTopLevel isScrollable={false} title={t('messages.title')} subtitle={company.name}>
       <PagedList
-        query={{ ...query, data: messages } as PagedQuery<unknown>}
+        query={{ ...query, data: messages }}
         items={messages}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -1,12 +1,15 @@
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
+import { IconLine } from '@/components/shared/Details';
 import { Column, Row } from '@/components/shared/Layout';
 import { Avatar } from '@/components/team/Avatar';
 import { useSentTime } from '@/hooks/useSentTime';
 import type { Broadcast } from '@/sync/messageFeed';
+import { colors } from '@/theme/theme';
 
 interface MessageContentProps {
   broadcast: Broadcast;
@@ -24,8 +27,9 @@ export function MessageContent({ broadcast, isProjectShown, isNew }: MessageCont
       <Row gap="md">
         <Avatar name={senderName} />
         <Column fill>
-          <AppText variant="bodyStrong">{senderName}</AppText>
-          {isProjectShown && <AppText variant="caption">{broadcast.projectName}</AppText>}
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {senderName}
+          </AppText>
           <AppText variant="caption">{sentTime}</AppText>
         </Column>
         <Column gap="xs" align="flex-end">
@@ -34,6 +38,9 @@ export function MessageContent({ broadcast, isProjectShown, isNew }: MessageCont
         </Column>
       </Row>
       <AppText variant={broadcast.urgent ? 'bodyMedium' : 'body'}>{broadcast.text}</AppText>
+      {isProjectShown && (
+        <IconLine icon={HardHat} color={colors.textSecondary} text={broadcast.projectName} />
+      )}
     </Column>
   );
 }

@@ -4,8 +4,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { SectionTitle } from '@/components/shared/Details';
 import { FieldError } from '@/components/shared/Field';
 import { Notice } from '@/components/shared/Notice';
 import { QueryView } from '@/components/shared/QueryView';
@@ -79,10 +79,9 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
             onPress={() => setAddition('driver')}
           />
         )}
-        <SectionTitle
-          title={t('dispatch.detail.ownTrucks')}
-          detail={t('dispatch.assign.progress', { count, missingCount })}
-        />
+        <AppText aria-live="polite" variant="bodyStrong">
+          {t('dispatch.assign.progress', { count, missingCount })}
+        </AppText>
         <TruckChoices
           request={request}
           candidates={candidates}

@@ -8,10 +8,12 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { IconLine } from '@/components/shared/Details';
+import { IconCircle } from '@/components/shared/IconCircle';
 import { Column, Row } from '@/components/shared/Layout';
-import { ListRow } from '@/components/shared/ListRow';
+import { Touchable } from '@/components/shared/Touchable';
 import { getAssignmentPhase, type Assignment } from '@/domain/assignments';
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/i18n/formatter';
@@ -38,46 +40,45 @@ export function AssignmentRow({ assignment, timeZone, fleetName, onPress }: Assi
   const { formatTime } = useFormat();
   const { startedAt, endedAt, warnings } = assignment;
   const phase = getAssignmentPhase(assignment);
-  const lines = [joinDetails(assignment.driverName ?? t('common.formerUser'), fleetName)];
-  if (startedAt) {
+  const { tone, icon } = APPEARANCES[phase];
+
+  function describeShift(): string | null {
+    if (!startedAt) return null;
     const time = formatTime(startedAt, timeZone);
-    lines.push(
-      endedAt
-        ? `${time} – ${formatTime(endedAt, timeZone)}`
-        : t('dispatch.assignment.since', { time }),
-    );
+    if (!endedAt) return t('dispatch.assignment.since', { time });
+    return `${time} – ${formatTime(endedAt, timeZone)}`;
   }
 
-  return (
-    <Column>
-      <ListRow
-        {...APPEARANCES[phase]}
-        title={t('common.truck', { number: assignment.truckNumber })}
-        subtitle={lines.join('\n')}
-        onPress={onPress}
-        trailing={
-          <Row gap="xs">
-            <Badge label={t(`dispatch.assignment.phase.${phase}`)} tone={APPEARANCES[phase].tone} />
-            {onPress && <ChevronRight size={20} color={colors.textSecondary} />}
-          </Row>
-        }
-      />
-      {warnings.length > 0 && (
-        <Column gap="xs" style={styles.warnings}>
-          {warnings.map((warning) => (
-            <IconLine
-              key={warning}
-              icon={TriangleAlert}
-              color={tones.warning.color}
-              text={t(`dispatch.assignment.warning.${warning}`)}
-            />
-          ))}
-        </Column>
-      )}
-    </Column>
+  const content = (
+    <Row gap="md" style={styles.row}>
+      <IconCircle icon={icon} tone={tone} />
+      <Column fill>
+        <Row wrap gap="xs" justify="space-between">
+          <AppText variant="bodyStrong">
+            {t('common.truck', { number: assignment.truckNumber })}
+          </AppText>
+          <Badge label={t(`dispatch.assignment.phase.${phase}`)} tone={tone} />
+        </Row>
+        <AppText variant="caption">
+          {joinDetails(assignment.driverName ?? t('common.formerUser'), describeShift())}
+        </AppText>
+        {fleetName ? <AppText variant="caption">{fleetName}</AppText> : null}
+        {warnings.map((warning) => (
+          <IconLine
+            key={warning}
+            icon={TriangleAlert}
+            color={tones.warning.color}
+            text={t(`dispatch.assignment.warning.${warning}`)}
+          />
+        ))}
+      </Column>
+      {onPress && <ChevronRight size={20} color={colors.textSecondary} />}
+    </Row>
   );
+
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
 const styles = StyleSheet.create({
-  warnings: { paddingBottom: spacing.md },
+  row: { paddingVertical: spacing.md },
 });

@@ -2,13 +2,10 @@ import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/shared/Card';
-import { Chip } from '@/components/shared/Chip';
-import { Field } from '@/components/shared/Field';
-import { Row } from '@/components/shared/Layout';
 import { CheckList, SelectField, type Option } from '@/components/shared/SelectField';
 import { FormTextField } from '@/components/shared/TextField';
 import { TimeField } from '@/components/shared/TimeField';
-import { TRUCK_TYPES } from '@/domain/fleets';
+import { TruckTypeField } from '@/components/shared/TruckTypeField';
 import type { RequestValues } from '@/domain/requests';
 
 import { QuantityField } from './QuantityField';
@@ -35,19 +32,11 @@ export function RequestFields({ control, options, timeZone }: RequestFieldsProps
           control={control}
           name="truckType"
           render={({ field }) => (
-            <Field label={t('dispatch.form.truckType')}>
-              <Row wrap>
-                {TRUCK_TYPES.map((type) => (
-                  <Chip
-                    key={type}
-                    isOnSurface
-                    label={t(`common.truckType.${type}`)}
-                    isSelected={type === field.value}
-                    onPress={() => field.onChange(type)}
-                  />
-                ))}
-              </Row>
-            </Field>
+            <TruckTypeField
+              label={t('dispatch.form.truckType')}
+              value={field.value}
+              onChange={field.onChange}
+            />
           )}
         />
         <Controller
