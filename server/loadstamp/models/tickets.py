@@ -77,11 +77,21 @@ class Ticket(Entity):
             unique=True,
             postgresql_where=text("state = 'open'"),
         ),
-        Index(None, "project_id", "work_date", "loaded_at"),
+        Index(None, "work_date", "loaded_at"),
+        Index(
+            None, "project_id", "work_date", "loaded_at", postgresql_include=["quantity", "unit"]
+        ),
         Index(None, "fleet_company_id", "work_date", "loaded_at"),
         Index(None, "driver_id", "work_date", "loaded_at"),
         Index(None, "truck_id", "loaded_at"),
-        Index(None, "project_id", "state", "work_date", "loaded_at"),
+        Index(
+            None,
+            "project_id",
+            "state",
+            "work_date",
+            "loaded_at",
+            postgresql_include=["fleet_company_id"],
+        ),
         Index(None, "fleet_company_id", "state"),
         Index(
             "ix_tickets_flagged",

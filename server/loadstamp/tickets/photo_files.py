@@ -25,13 +25,15 @@ def encode_clean_jpeg(upload: BinaryIO) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise ValueError(f"size {image.size} exceeds {MAX_PIXEL_COUNT} pixels")
             image.thumbnail(MAX_SIZE)
-            upright_image = ImageOps.exif_transpose(image).convert("RGB")
+            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:
         message = f"photo must be a complete JPEG, PNG or WebP of at most {MAX_PIXEL_COUNT} pixels."
         raise InvalidInputError("invalid_photo", message) from error
-    upright_image.info.clear()
+    # A new image carries no metadata, and gives transparent areas a background.
+    clean_image = Image.new("RGB", upright_image.size, "white")
+    clean_image.paste(upright_image, mask=upright_image)
     output = BytesIO()
-    upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
+    clean_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
 
 

@@ -1,11 +1,9 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from loadstamp.auth.dependencies import OfficeUser, Reviewer, create_role_guard
+from loadstamp.auth.dependencies import Dispatcher, OfficeUser, Reviewer
 from loadstamp.dependencies import Context, Database
-from loadstamp.models.accounts import Role, User
 from loadstamp.tickets.bodies import (
     ApprovalCreate,
     BulkApprovalCreate,
@@ -25,8 +23,6 @@ from loadstamp.tickets.review import (
     apply_dispute_reply,
 )
 from loadstamp.tickets.schemas import BulkApprovalOut, TicketOut
-
-FleetUser = Annotated[User, Depends(create_role_guard(Role.DISPATCHER, Role.DRIVER))]
 
 router = APIRouter(prefix="/tickets")
 
@@ -68,7 +64,7 @@ async def dispute_ticket(
 
 @router.post("/{ticket_id}/reply")
 async def reply_to_dispute(
-    context: Context, db: Database, user: FleetUser, ticket_id: UUID, body: DisputeReplyCreate
+    context: Context, db: Database, user: Dispatcher, ticket_id: UUID, body: DisputeReplyCreate
 ) -> TicketOut:
     await apply_dispute_reply(context, db, user, ticket_id, body.note)
     return await fetch_ticket(db, ticket_id)

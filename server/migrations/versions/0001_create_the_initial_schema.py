@@ -865,18 +865,23 @@ def upgrade() -> None:
         "tickets",
         ["project_id", "state", "work_date", "loaded_at"],
         unique=False,
+        postgresql_include=["fleet_company_id"],
     )
     op.create_index(
         op.f("ix_tickets_project_id_work_date_loaded_at"),
         "tickets",
         ["project_id", "work_date", "loaded_at"],
         unique=False,
+        postgresql_include=["quantity", "unit"],
     )
     op.create_index(
         op.f("ix_tickets_scale_ticket_key"), "tickets", ["scale_ticket_key"], unique=False
     )
     op.create_index(
         op.f("ix_tickets_truck_id_loaded_at"), "tickets", ["truck_id", "loaded_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tickets_work_date_loaded_at"), "tickets", ["work_date", "loaded_at"], unique=False
     )
     op.create_index(
         "uq_tickets_open_driver",
@@ -1044,10 +1049,19 @@ def downgrade() -> None:
     op.drop_index(
         "uq_tickets_open_driver", table_name="tickets", postgresql_where=sa.text("state = 'open'")
     )
+    op.drop_index(op.f("ix_tickets_work_date_loaded_at"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_truck_id_loaded_at"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_scale_ticket_key"), table_name="tickets")
-    op.drop_index(op.f("ix_tickets_project_id_work_date_loaded_at"), table_name="tickets")
-    op.drop_index(op.f("ix_tickets_project_id_state_work_date_loaded_at"), table_name="tickets")
+    op.drop_index(
+        op.f("ix_tickets_project_id_work_date_loaded_at"),
+        table_name="tickets",
+        postgresql_include=["quantity", "unit"],
+    )
+    op.drop_index(
+        op.f("ix_tickets_project_id_state_work_date_loaded_at"),
+        table_name="tickets",
+        postgresql_include=["fleet_company_id"],
+    )
     op.drop_index(op.f("ix_tickets_photo_sha256"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_fleet_company_id_work_date_loaded_at"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_fleet_company_id_state"), table_name="tickets")

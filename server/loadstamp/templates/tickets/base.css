@@ -51,7 +51,7 @@ footer {
   border-top: 1px solid #e4e6ee;
 }
 dt {
-  flex: 0 0 36%;
+  flex: 0 0 41%;
 }
 dd {
   flex: 1;

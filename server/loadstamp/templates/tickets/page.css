@@ -51,6 +51,7 @@ li::before {
   background: #0369a1;
 }
 del {
+  margin-right: 0.4em;
   color: #565a6b;
 }
 ins {

@@ -67,3 +67,6 @@ header {
   flex: 1;
   background: center / contain no-repeat;
 }
+dt {
+  flex-basis: 36%;
+}
