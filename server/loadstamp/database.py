@@ -15,6 +15,7 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         connect_args={
             "connect_timeout": CONNECTION_TIMEOUT_S,
             # Datetimes load in UTC, so that subtracting two is exact across a clock change.
-            "options": "-c timezone=UTC",
+            # JIT compilation of a scoped query takes far longer than running it.
+            "options": "-c timezone=UTC -c jit=off",
         },
     )

@@ -1,5 +1,7 @@
 """The production API. `python -m loadstamp.main` serves one process on HOST and PORT."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -13,6 +15,7 @@ from loadstamp.rate_limit import RateLimitMiddleware
 # Longer than a proxy's idle timeout, so that it never reuses a connection that is closing.
 KEEP_ALIVE_TIMEOUT_S = 130
 SHUTDOWN_TIMEOUT_S = 15
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_production_app(settings: ProductionSettings) -> FastAPI:
@@ -28,6 +31,9 @@ def create_production_app(settings: ProductionSettings) -> FastAPI:
 
 
 def serve_app(app: FastAPI, settings: ProductionSettings) -> None:
+    # A full collection over the imported modules would stall ping ingest.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         app,
         host=settings.host,

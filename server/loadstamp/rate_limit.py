@@ -1,7 +1,7 @@
 """Rate limits in process memory, so that they cost no round trip and survive a Redis outage."""
 
-import asyncio
 import time
+from asyncio import sleep
 from collections import Counter
 from collections.abc import Hashable
 
@@ -65,7 +65,7 @@ class RateLimitMiddleware:
         async def receive_within_limit() -> Message:
             message = await receive()
             if not self._sessions.admit_request(receive_within_limit):
-                await asyncio.sleep(get_remaining_window_s())
+                await sleep(get_remaining_window_s())
             return message
 
         return receive_within_limit

@@ -18,8 +18,13 @@ JOB_TIMEOUT_S = 3600
 
 
 def create_cron_job(job: PeriodicJob, context: AppContext) -> CronJob:
+    # arq starts a run even while the previous one is still going.
+    lock = asyncio.Lock()
+
     async def run_job(ctx: dict[Any, Any], *_args: Any, **_kwargs: Any) -> None:
-        await job.run(context)
+        if not lock.locked():
+            async with lock:
+                await job.run(context)
 
     return cron(
         run_job,

@@ -1,4 +1,3 @@
-import asyncio
 from datetime import UTC, datetime
 
 import pytest
@@ -59,7 +58,7 @@ async def test_socket_message_over_the_limit_is_delayed_and_not_dropped(monkeypa
         for _ in range(3):
             events.append(await receive())
 
-    monkeypatch.setattr(asyncio, "sleep", record_delay)
+    monkeypatch.setattr("loadstamp.rate_limit.sleep", record_delay)
     app = RateLimitMiddleware(read_three_messages, session_limit=2, address_limit=4)
     await app(
         {"type": "websocket", "client": ("127.0.0.1", 1), "headers": []}, receive_message, None
