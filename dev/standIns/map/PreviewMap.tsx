@@ -31,6 +31,7 @@ export function PreviewMap({ ref, ...props }: MapProps) {
   const { initialPoints, insets = { top: 0, bottom: 0 }, isInteractive = true } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap>();
+  const [isLoaded, setIsLoaded] = useState(false);
   const [, redrawOverlay] = useReducer((count: number) => count + 1, 0);
   const padding = { ...insets, left: 0, right: 0 };
 
@@ -55,6 +56,7 @@ export function PreviewMap({ ref, ...props }: MapProps) {
       fadeDuration: 0,
     });
     createdMap.touchZoomRotate.disableRotation();
+    createdMap.on('load', () => setIsLoaded(true));
     createdMap.on('move', () => redrawOverlay());
     createdMap.on('click', ({ lngLat }) => reportPress(lngLat));
     setMap(createdMap);
@@ -77,7 +79,10 @@ export function PreviewMap({ ref, ...props }: MapProps) {
   }));
 
   return (
-    <View style={[styles.map, props.style, !isInteractive && styles.picture]}>
+    <View
+      testID={isLoaded ? undefined : 'map-loading'}
+      style={[styles.map, props.style, !isInteractive && styles.picture]}
+    >
       <div ref={containerRef} style={CONTAINER_STYLE} />
       {map && (
         <MapOverlay

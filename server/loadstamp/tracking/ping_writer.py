@@ -96,13 +96,11 @@ class PingWriter:
         Returns None, and stores nothing, unless the session belongs to the assignment's driver and
         is either plainly valid (recently used, of a current member) or marked `is_authorized`.
         """
-        result = asyncio.get_running_loop().create_future()
+        result: asyncio.Future[StoredUpload | None] = asyncio.Future()
         self._pending_uploads.append(PendingUpload(session_id, upload, is_authorized, result))
         if self._task is None or self._task.done():
             self._task = asyncio.create_task(self._write_pending_uploads())
-        # A caller that is cancelled must not cancel the future, which the batch still resolves.
-        stored: StoredUpload | None = await asyncio.shield(result)
-        return stored
+        return await result
 
     async def close(self) -> None:
         if self._task is not None:
@@ -116,10 +114,12 @@ class PingWriter:
                 stored_by_index = await self._write_batch(batch)
             except Exception as error:
                 for pending in batch:
-                    pending.result.set_exception(error)
+                    if not pending.result.cancelled():
+                        pending.result.set_exception(error)
             else:
                 for index, pending in enumerate(batch):
-                    pending.result.set_result(stored_by_index.get(index))
+                    if not pending.result.cancelled():
+                        pending.result.set_result(stored_by_index.get(index))
 
     async def _write_batch(self, batch: list[PendingUpload]) -> dict[int, StoredUpload]:
         async with self._engine.connect() as connection:

@@ -5,6 +5,7 @@ from loadstamp.authorization import get_visible, select_driven_assignments
 from loadstamp.context import AppContext
 from loadstamp.errors import ForbiddenError
 from loadstamp.realtime.handlers import add_event_handler
+from loadstamp.tickets.evidence import recheck_tickets
 from loadstamp.tracking.ping_schemas import PingUpload, PingUploadOut
 from loadstamp.tracking.ping_writer import StoredUpload
 
@@ -27,6 +28,11 @@ async def receive_pings(context: AppContext, session_id: UUID, upload: PingUploa
     stored = await context.ping_writer.store_upload(session_id, upload)
     if stored is None:
         stored = await authorize_and_store(context, session_id, upload)
+    if stored.needs_ticket_recheck:
+        # Outside the shared commit, so that only this phone waits; and before the reply, so that
+        # the phone's retry repeats a recheck that failed.
+        times = [ping.recorded_at for ping in upload.pings]
+        await recheck_tickets(context, upload.assignment_id, min(times), max(times))
     return stored.reply
 
 

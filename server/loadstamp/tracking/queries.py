@@ -19,7 +19,7 @@ TruckStatusSelect = Select[*tuple[object, ...]]
 
 
 def select_truck_statuses() -> TruckStatusSelect:
-    """Select the fields of `TruckStatusOut` for every active assignment."""
+    """Select the fields of `TruckStatusOut` for every active assignment, by truck number."""
     return (
         select(
             Assignment.id.label("assignment_id"),
@@ -44,6 +44,7 @@ def select_truck_statuses() -> TruckStatusSelect:
         .join(User, User.id == Assignment.driver_id)
         .outerjoin(TruckStatus, TruckStatus.assignment_id == Assignment.id)
         .where(Assignment.state == AssignmentState.ACTIVE)
+        .order_by(func.length(Truck.number), Truck.number, Assignment.id)
     )
 
 

@@ -1,13 +1,19 @@
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials
 
 from loadstamp.auth.dependencies import (
     CurrentUser,
     Dispatcher,
     OfficeUser,
-    SessionId,
     UploadingUser,
+    bearer_scheme,
+    get_bearer_token,
+    get_session_id,
 )
 from loadstamp.authorization import (
     build_work_scope,
@@ -18,10 +24,12 @@ from loadstamp.authorization import (
     select_visible_projects,
 )
 from loadstamp.clock import get_now
-from loadstamp.dependencies import Context, Database
+from loadstamp.context import AppContext
+from loadstamp.dependencies import Context, Database, get_context
 from loadstamp.models.accounts import Role
 from loadstamp.models.dispatch import Assignment, EndReason
 from loadstamp.schemas import Page
+from loadstamp.tickets.evidence import recheck_tickets
 from loadstamp.tracking.ping_schemas import PingUpload, PingUploadOut
 from loadstamp.tracking.pings import receive_pings
 from loadstamp.tracking.queries import list_trail_points, list_truck_statuses, select_truck_statuses
@@ -40,9 +48,27 @@ from loadstamp.tracking.statuses import publish_truck_status, record_status
 router = APIRouter(tags=["tracking"])
 
 
+async def recheck_tickets_since(
+    context: AppContext, assignments: Sequence[Assignment], since: datetime
+) -> None:
+    """A late start or end changes which of the filed tickets lie inside a shift."""
+    for assignment in assignments:
+        await recheck_tickets(context, assignment.id, since, get_now())
+
+
+async def get_ping_session_id(
+    request: Request,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> UUID:
+    """`SessionId` as one dependency: on this hot path, resolving each further one is costly."""
+    return await get_session_id(await get_context(request), await get_bearer_token(credentials))
+
+
 @router.post("/pings")
-async def upload_pings(context: Context, session_id: SessionId, body: PingUpload) -> PingUploadOut:
-    return await receive_pings(context, session_id, body)
+async def upload_pings(
+    request: Request, session_id: Annotated[UUID, Depends(get_ping_session_id)], body: PingUpload
+) -> PingUploadOut:
+    return await receive_pings(await get_context(request), session_id, body)
 
 
 @router.post("/status-events", status_code=201)
@@ -75,6 +101,7 @@ async def start_assignment(
     await db.commit()
     await publish_assignment_changes(context, changed_assignments)
     await publish_truck_status(context, assignment)
+    await recheck_tickets_since(context, changed_assignments or [assignment], body.started_at)
     return AssignmentStateOut.model_validate(assignment)
 
 
@@ -93,6 +120,7 @@ async def end_assignment(
         await end_shift(db, assignment, min(body.ended_at, get_now()), EndReason.DISPATCHER)
     await db.commit()
     await publish_assignment_changes(context, [assignment])
+    await recheck_tickets_since(context, [assignment], body.ended_at)
     return AssignmentStateOut.model_validate(assignment)
 
 

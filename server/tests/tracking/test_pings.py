@@ -1,5 +1,6 @@
 import asyncio
 from datetime import datetime, timedelta
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -7,6 +8,7 @@ from sqlalchemy import event, select, update
 
 from loadstamp.clock import get_now
 from loadstamp.models.accounts import AuthSession
+from loadstamp.models.notifications import Notification, SubjectType
 from loadstamp.models.tracking import Ping
 from loadstamp.tracking.jobs import delete_old_pings
 from loadstamp.tracking.ping_schemas import MAX_PINGS_PER_UPLOAD
@@ -162,3 +164,23 @@ async def test_pings_are_kept_for_ninety_days(context, factory, job, list_stored
         await factory.insert_row(Ping, assignment_id=job.assignment.id, **values)
     await delete_old_pings(context)
     assert await list_stored_lats() == [89]
+
+
+async def create_notification(factory, user, **values):
+    subject = {"subject_type": SubjectType.BROADCAST, "subject_id": uuid4()}
+    defaults = {"user_id": user.id, "title": "Gate 2 is closed", "body": "", "urgent": True}
+    await factory.insert_row(Notification, defaults | subject, **values)
+
+
+async def test_reply_carries_the_drivers_undelivered_notifications(factory, job, rival, phone):
+    await create_notification(factory, job.driver, title="Undelivered")
+    await create_notification(factory, job.driver, delivered_at=get_now())
+    await create_notification(factory, rival.driver)
+    reply = (await post_pings(phone, job.assignment, build_ping())).json()
+    assert [notification["title"] for notification in reply["notifications"]] == ["Undelivered"]
+
+
+async def test_removed_driver_reads_no_notification(factory, job, phone):
+    await create_notification(factory, job.driver)
+    await factory.update_row(job.driver, removed_at=get_now())
+    assert (await post_pings(phone, job.assignment, build_ping())).json()["notifications"] == []

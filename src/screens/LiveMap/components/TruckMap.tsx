@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/shared/IconButton';
 import { createSiteCircle } from '@/components/siteCircle';
+import type { Coordinates } from '@/domain/coordinates';
+import { splitTrail } from '@/domain/trail';
 import { matchesFilter, type TruckFilter } from '@/domain/truckFilter';
-import { getDisplayedStatus, hasPosition } from '@/domain/truckStatus';
+import { getDisplayedStatus, hasPosition, type TruckStatus } from '@/domain/truckStatus';
 import { useServices } from '@/hooks/useRuntime';
 import { useTrail, type TruckScope } from '@/hooks/useTruckStatuses';
 import type { Schemas } from '@/services/api/client';
@@ -30,6 +32,18 @@ interface TruckMapProps {
   onUnavailable: () => void;
 }
 
+function useTrailLines(truck: (TruckStatus & Coordinates) | undefined): MapLine[] {
+  const trail = useTrail(truck?.assignmentId).data;
+  return useMemo(() => {
+    const segments = truck && trail ? splitTrail(trail.points, truck) : [];
+    return segments.map((points, index) => ({
+      id: `${index}`,
+      points,
+      color: tones.enRoute.color,
+    }));
+  }, [truck, trail]);
+}
+
 export function TruckMap(props: TruckMapProps) {
   const { projectId, sites, filter, selectedTruckId, topInset, bottomInset, onSelectTruck } = props;
   const { t } = useTranslation();
@@ -41,17 +55,13 @@ export function TruckMap(props: TruckMapProps) {
     .filter(hasPosition)
     .filter((truck) => truck.truckId === selectedTruckId || matchesFilter(truck, filter, now));
   const selectedTruck = shownTrucks.find(({ truckId }) => truckId === selectedTruckId);
-  const trail = useTrail(selectedTruck?.assignmentId).data;
+  const lines = useTrailLines(selectedTruck);
 
   const getMarker = useMemo(() => createMarkerFactory(t, onSelectTruck), [t, onSelectTruck]);
   const markers = shownTrucks.map((truck) =>
     getMarker(truck, getDisplayedStatus(truck, now), truck === selectedTruck),
   );
   const circles = useMemo(() => (sites ?? []).map((site) => createSiteCircle(site)), [sites]);
-  const lines = useMemo<MapLine[]>(() => {
-    if (!selectedTruck || !trail) return [];
-    return [{ id: 'trail', points: [...trail.points, selectedTruck], color: tones.enRoute.color }];
-  }, [selectedTruck, trail]);
 
   // A fleet's other projects may be far away, so their sites count only while it has no trucks.
   const framesSites = markers.length === 0 || (projectId !== undefined && filter === 'all');

@@ -22,7 +22,9 @@ import { TruckList } from './TruckList';
 import { TruckMap } from './TruckMap';
 import { TruckSheet } from './TruckSheet';
 
-const CALLOUT_HEIGHT = 72;
+// What each overlay covers at the bottom of the map.
+const CALLOUT_HEIGHT = 80;
+const NO_TRUCKS_CARD_HEIGHT = 190;
 const MAX_SHEET_HEIGHT = 340;
 
 interface TruckMapViewProps {
@@ -70,6 +72,16 @@ export function TruckMapView(props: TruckMapViewProps) {
     setIsListRequested(false);
   }, []);
 
+  function changeFilter(nextFilter: TruckFilter): void {
+    setFilter(nextFilter);
+    setRequestedTruckId(undefined);
+  }
+
+  function toggleList(): void {
+    setIsListRequested(!isListRequested);
+    setRequestedTruckId(undefined);
+  }
+
   if (!roster || props.areSitesLoading) {
     return (
       <Screen title={title} isTopLevel={isTopLevel}>
@@ -83,19 +95,10 @@ export function TruckMapView(props: TruckMapViewProps) {
   const selectedTruckId = roster.truckIds.find((truckId) => truckId === requestedTruckId);
   const isListOpen = isListRequested || !hasMap;
   const noTrucksCard = roster.truckIds.length === 0 && <NoTrucksCard onRequest={onRequestTrucks} />;
+  const calloutHeight = noTrucksCard ? NO_TRUCKS_CARD_HEIGHT : CALLOUT_HEIGHT;
   const connectionNotice = (
     <ConnectionNotice hasError={query.isError} onRetry={() => void query.refetch()} />
   );
-
-  function changeFilter(nextFilter: TruckFilter): void {
-    setFilter(nextFilter);
-    setRequestedTruckId(undefined);
-  }
-
-  function toggleList(): void {
-    setIsListRequested(!isListRequested);
-    setRequestedTruckId(undefined);
-  }
 
   return (
     <View style={styles.screen}>
@@ -106,7 +109,7 @@ export function TruckMapView(props: TruckMapViewProps) {
           filter={filter}
           selectedTruckId={selectedTruckId}
           topInset={headerHeight}
-          bottomInset={selectedTruckId ? sheetHeight : bottomInset + CALLOUT_HEIGHT}
+          bottomInset={selectedTruckId ? sheetHeight : bottomInset + calloutHeight}
           onSelectTruck={selectTruck}
           onUnavailable={() => setHasMap(false)}
         />
