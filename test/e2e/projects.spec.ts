@@ -61,6 +61,8 @@ test('a manager edits a site and chooses a superintendent', async ({ apiUrl, ope
   await expect(page.getByText('Next steps')).toBeVisible();
   const { sites } = await superintendent.get(`/projects/${project.id}`);
   expect(sites[0]).toMatchObject({ id: project.sites[0].id, radiusM: 200 });
+  await getButton(page, 'Edit').click();
+  await expect(getButton(page, /Ridge Quarry/)).toContainText('200 m');
 });
 
 test('a closed project moves to the closed list', async ({ apiUrl, openApp }) => {

@@ -42,7 +42,7 @@ async def update_project(
     db: Database, manager: Manager, project_id: UUID, body: ProjectUpdate
 ) -> ProjectOut:
     project = await service.lock_project(db, manager, project_id)
-    await service.save_project(db, manager, project, body)
+    await service.save_project(db, project, body)
     return await queries.describe_project(db, manager, project)
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.authorization import get_visible, select_colleagues, select_visible_projects
+from loadstamp.authorization import get_visible, select_visible_projects
 from loadstamp.context import AppContext
 from loadstamp.dispatch.withdrawal import announce_withdrawal, withdraw_assignments
 from loadstamp.errors import ConflictError, InvalidInputError
@@ -21,14 +21,15 @@ async def lock_project(db: AsyncSession, user: User, project_id: UUID) -> Projec
     return await get_visible(db, select_visible_projects(user), project_id, lock=True)
 
 
-async def save_members(
-    db: AsyncSession, manager: User, project: Project, member_ids: Collection[UUID]
-) -> None:
-    superintendents = await db.scalars(
-        select_colleagues(manager).where(User.role == Role.SUPERINTENDENT, User.id.in_(member_ids))
+async def save_members(db: AsyncSession, project: Project, member_ids: Collection[UUID]) -> None:
+    """Replace the project's members. A removed user is accepted, since a form may be stale."""
+    superintendent_ids = await db.scalars(
+        select(User.id).where(
+            User.company_id == project.company_id, User.role == Role.SUPERINTENDENT
+        )
     )
-    if {user.id for user in superintendents} != set(member_ids):
-        message = "memberIds must hold only current superintendents of the company."
+    if not set(member_ids) <= set(superintendent_ids):
+        message = "memberIds must hold only superintendents of the company."
         raise InvalidInputError("not_superintendent", message)
     await db.execute(delete(ProjectMember).where(ProjectMember.project_id == project.id))
     db.add_all(ProjectMember(project_id=project.id, user_id=user_id) for user_id in set(member_ids))
@@ -41,9 +42,7 @@ async def change_currency(db: AsyncSession, project: Project, currency: str) -> 
     project.currency = currency
 
 
-async def save_project(
-    db: AsyncSession, manager: User, project: Project, body: ProjectUpdate
-) -> Project:
+async def save_project(db: AsyncSession, project: Project, body: ProjectUpdate) -> Project:
     if body.end_date is not None and body.end_date < body.start_date:
         message = f"endDate {body.end_date} is before startDate {body.start_date}."
         raise InvalidInputError("project_dates_reversed", message)
@@ -59,7 +58,7 @@ async def save_project(
         await change_currency(db, project, body.currency)
     await save_sites(db, project, body.sites)
     if body.member_ids is not None:
-        await save_members(db, manager, project, body.member_ids)
+        await save_members(db, project, body.member_ids)
     await db.commit()
     return project
 
@@ -68,7 +67,7 @@ async def create_project(db: AsyncSession, manager: User, body: ProjectCreate) -
     """Create a project. A repeated `body.id` updates it, since the form may have changed."""
     project = await find_earlier_save(db, select_visible_projects(manager), body.id)
     project = project or Project(id=body.id, company_id=manager.company_id)
-    return await save_project(db, manager, project, body)
+    return await save_project(db, project, body)
 
 
 async def close_project(context: AppContext, db: AsyncSession, project: Project) -> None:

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from loadstamp.clock import get_now
 from loadstamp.models.accounts import Role
 from loadstamp.models.dispatch import Assignment, AssignmentState
 from loadstamp.models.projects import Project
@@ -87,6 +88,12 @@ async def test_superintendent_of_another_company_cannot_be_a_member(factory, job
     stranger = await factory.create_user(await factory.create_company(), Role.SUPERINTENDENT)
     reply = await update_project(manager, job.project, memberIds=[str(stranger.id)])
     assert reply.json()["code"] == "not_superintendent"
+
+
+async def test_member_removed_during_an_edit_does_not_block_the_save(factory, job, manager):
+    await factory.update_row(job.superintendent, removed_at=get_now())
+    reply = await update_project(manager, job.project, memberIds=[str(job.superintendent.id)])
+    assert reply.json()["memberIds"] == []
 
 
 async def test_fleet_does_not_receive_member_ids(job, sign_in):

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from '@/components/shared/ErrorState';
 import { getVisibleData, QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
+import { Skeleton } from '@/components/shared/Skeleton';
 import { useProject } from '@/hooks/useProjects';
 import { useHasRole } from '@/hooks/useSession';
 import { ApiError } from '@/services/api/errors';
@@ -15,10 +16,11 @@ function StoredProjectForm({ projectId }: { projectId: string }) {
   const query = useProject(projectId);
   const project = getVisibleData(query);
 
-  if (project) return <ProjectForm project={project} />;
+  // A form that started from cached values would save them over later changes.
+  if (project && query.isFetchedAfterMount) return <ProjectForm project={project} />;
   return (
     <Screen title={t('projects.form.editTitle')}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query}>{() => <Skeleton />}</QueryView>
     </Screen>
   );
 }

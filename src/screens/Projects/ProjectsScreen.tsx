@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/shared/Chip';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { IconButton } from '@/components/shared/IconButton';
-import { QueryView } from '@/components/shared/QueryView';
+import { PagedList } from '@/components/shared/PagedList';
+import { getVisibleData } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { SearchField } from '@/components/shared/TextField';
 import { useLiveProjects } from '@/hooks/useProjects';
@@ -21,18 +22,63 @@ import { ProjectCard } from './components/ProjectCard';
 const STATUSES = ['active', 'closed'] as const;
 const MIN_PROJECT_COUNT_FOR_SEARCH = 8;
 
-function ProjectList({ projects }: { projects: Schemas['ProjectSummaryOut'][] }) {
+type Status = Schemas['ProjectStatus'];
+
+function useCreateAction() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<Schemas['ProjectStatus']>('active');
+  const navigation = useNavigation();
+  return {
+    label: t('projects.create'),
+    icon: Plus,
+    onPress: () => navigation.navigate('ProjectForm'),
+  };
+}
+
+function NoProjects() {
+  const { t } = useTranslation();
+  const createAction = useCreateAction();
+  return useHasRole('manager') ? (
+    <EmptyState
+      title={t('projects.list.firstTitle')}
+      message={t('projects.list.firstMessage')}
+      action={createAction}
+    />
+  ) : (
+    <EmptyState
+      title={t('projects.list.unassignedTitle')}
+      message={t('projects.list.unassignedMessage')}
+    />
+  );
+}
+
+function NoMatches({ status, isSearching }: { status: Status; isSearching: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={status === 'active' ? HardHat : Archive}
+      title={t(`projects.list.none.${status}.title`)}
+      message={t(isSearching ? 'common.noMatches' : `projects.list.none.${status}.message`)}
+    />
+  );
+}
+
+export function ProjectsScreen() {
+  const { t } = useTranslation();
+  const { company, role } = useUser();
+  const createAction = useCreateAction();
+  const query = useLiveProjects(useIsFocused());
+  const [status, setStatus] = useState<Status>('active');
   const [searchText, setSearchText] = useState('');
+
+  const projects = getVisibleData(query) ?? [];
   const matches = projects.filter(({ name, jobNumber }) =>
     `${name} ${jobNumber}`.toLowerCase().includes(searchText.trim().toLowerCase()),
   );
-  const filterMatches = (value: string) => matches.filter((project) => project.status === value);
+  const filterMatches = (value: Status) => matches.filter((project) => project.status === value);
 
-  return (
+  const toolbar = (
     <>
-      {projects.length >= MIN_PROJECT_COUNT_FOR_SEARCH && (
+      {(projects.length >= MIN_PROJECT_COUNT_FOR_SEARCH || searchText !== '') && (
         <SearchField
           isOnBackdrop
           placeholder={t('projects.list.search')}
@@ -51,40 +97,18 @@ function ProjectList({ projects }: { projects: Schemas['ProjectSummaryOut'][] })
           />
         ))}
       </ChipRow>
-      {filterMatches(status).map((project) => (
-        <ProjectCard key={project.id} project={project} />
-      ))}
-      {filterMatches(status).length === 0 && (
-        <EmptyState
-          icon={status === 'active' ? HardHat : Archive}
-          title={t(`projects.list.none.${status}.title`)}
-          message={t(searchText ? 'common.noMatches' : `projects.list.none.${status}.message`)}
-        />
-      )}
     </>
   );
-}
-
-export function ProjectsScreen() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { company } = useUser();
-  const isManager = useHasRole('manager');
-  const query = useLiveProjects(useIsFocused());
-  const createAction = {
-    label: t('projects.create'),
-    icon: Plus,
-    onPress: () => navigation.navigate('ProjectForm'),
-  };
 
   return (
     <Screen
       isTopLevel
+      isScrollable={false}
       title={t('common.tabs.projects')}
       subtitle={company.name}
-      onRefresh={query.refetch}
+      toolbar={projects.length > 0 && toolbar}
       actions={
-        isManager && (
+        role === 'manager' && (
           <IconButton
             {...createAction}
             label={t('projects.form.newTitle')}
@@ -94,21 +118,19 @@ export function ProjectsScreen() {
         )
       }
     >
-      <QueryView query={query}>
-        {(projects) =>
+      <PagedList
+        query={query}
+        items={filterMatches(status)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProjectCard project={item} />}
+        empty={
           projects.length > 0 ? (
-            <ProjectList projects={projects} />
+            <NoMatches status={status} isSearching={searchText !== ''} />
           ) : (
-            <EmptyState
-              title={t(isManager ? 'projects.list.firstTitle' : 'projects.list.unassignedTitle')}
-              message={t(
-                isManager ? 'projects.list.firstMessage' : 'projects.list.unassignedMessage',
-              )}
-              action={isManager ? createAction : undefined}
-            />
+            <NoProjects />
           )
         }
-      </QueryView>
+      />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -17,7 +16,6 @@ const LABEL_WIDTH = 72;
 
 /** Loads by hour. The latest hour, or the one that was tapped, is spelled out below the bars. */
 export function HourlyChart({ hours, timeZone }: { hours: HourlyLoads[]; timeZone: string }) {
-  const { t } = useTranslation();
   const { formatInstant, formatLoadTotals } = useFormat();
   const [selectedStart, setSelectedStart] = useState<string>();
   const bars = fillMissingHours(hours);
