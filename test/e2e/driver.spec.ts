@@ -67,7 +67,7 @@ test('acceptance 5: a ticket completed in airplane mode arrives once, with its o
   await pressButton(page, 'Complete dump');
   await expectStatus(page, 'En Route');
   const afterDump = Date.now();
-  await expect(page.getByText(/No connection\. \d+ items saved on this phone/)).toBeVisible();
+  await expect(page.getByText(/No connection\. \d+ items on this phone/)).toBeVisible();
   expect(await listTickets(job)).toEqual([]);
 
   await page.context().setOffline(false);

@@ -74,7 +74,8 @@ export function DriverHomeScreen() {
       {work.shift && locationIssue && (
         <Notice
           icon={LocateOff}
-          message={`${t(`common.locationIssue.${locationIssue}`)}. ${t('driver.tracking.tapToFix')}`}
+          title={t(`common.locationIssue.${locationIssue}`)}
+          message={t('driver.tracking.tapToFix')}
           onPress={() => setIsLocationSheetOpen(true)}
         />
       )}

@@ -56,7 +56,7 @@ test('a status set offline shows at once, and the banner counts it', async () =>
   await pressControl('On-Site', 'radio');
 
   expect(screen.getByRole('radio', { name: 'On-Site' })).toBeChecked();
-  expect(await screen.findByText('No connection. 1 item saved on this phone.')).toBeOnTheScreen();
+  expect(await screen.findByText('No connection. 1 item on this phone.')).toBeOnTheScreen();
   expect(services.haptics.playSuccess).toHaveBeenCalled();
 });
 

@@ -41,7 +41,14 @@ export function StatusButtons({ current }: { current: HaulStatus }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    flexGrow: 1,
+    maxHeight: 220,
+    gap: 10,
+  },
   button: {
     flexBasis: '45%',
     flexGrow: 1,
@@ -49,11 +56,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minHeight: touchTarget.driverMain + spacing.sm,
+    minHeight: touchTarget.driver,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     ...shadows.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: 18, lineHeight: 24 },
 });

@@ -6,7 +6,9 @@ import { AppText } from '@/components/shared/AppText';
 import { Column, Row } from '@/components/shared/Layout';
 import { Touchable } from '@/components/shared/Touchable';
 import { BACKSPACE_KEY, DECIMAL_KEY } from '@/domain/ticketRules';
-import { colors, radius, touchTarget } from '@/theme/theme';
+import { colors, radius, spacing, touchTarget } from '@/theme/theme';
+
+import { useIsShortWindow } from '../useIsShortWindow';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -17,13 +19,14 @@ const KEY_ROWS = [
 
 export function Keypad({ onPress }: { onPress: (key: string) => void }) {
   const { t } = useTranslation();
+  const isCompact = useIsShortWindow();
   const labels: Record<string, string> = {
     [DECIMAL_KEY]: t('driver.load.decimalPoint'),
     [BACKSPACE_KEY]: t('driver.load.backspace'),
   };
 
   return (
-    <Column gap="sm" style={styles.growing}>
+    <Column gap={isCompact ? 'xs' : 'sm'} style={styles.growing}>
       {KEY_ROWS.map((keys) => (
         <Row key={keys[0]} align="stretch" style={styles.growing}>
           {keys.map((key) => (
@@ -31,7 +34,7 @@ export function Keypad({ onPress }: { onPress: (key: string) => void }) {
               key={key}
               aria-label={labels[key] ?? key}
               onPress={() => onPress(key)}
-              style={styles.key}
+              style={[styles.key, isCompact && styles.compactKey]}
             >
               {key === BACKSPACE_KEY ? (
                 <Delete size={26} color={colors.text} />
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
+  compactKey: { minHeight: touchTarget.minimum + spacing.xs },
 });

@@ -11,7 +11,7 @@ import { getRecentMaterials } from '@/domain/workQueries';
 import { useDriver } from '@/hooks/useDriver';
 import { useServices } from '@/hooks/useRuntime';
 
-const MIN_CHIP_COUNT = 2;
+const FIRST_LOAD_CHIP_COUNT = 2;
 
 function useCommonMaterials(): string[] {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ function MaterialSheet({
   return (
     <Sheet title={t('driver.load.material')} hasUnsavedInput={!!material} onClose={onClose}>
       <TextField
-        label={t('driver.load.material')}
+        label={t('driver.load.typeMaterial')}
         enterKeyHint="done"
         maxLength={MAX_NAME_LENGTH}
         onChangeText={setText}
@@ -79,8 +79,8 @@ export function MaterialPicker({ projectId, material, onChange }: MaterialPicker
   const commonMaterials = useCommonMaterials();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const chipCount = Math.max(MIN_CHIP_COUNT, recentMaterials.length);
-  const suggestions = [...new Set([...recentMaterials, ...commonMaterials])].slice(0, chipCount);
+  const suggestions =
+    recentMaterials.length > 0 ? recentMaterials : commonMaterials.slice(0, FIRST_LOAD_CHIP_COUNT);
   const names =
     !material || suggestions.includes(material) ? suggestions : [material, ...suggestions];
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
@@ -12,9 +12,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/i18n/formatter';
 import { colors, spacing, tones } from '@/theme/theme';
 
+import { useIsShortWindow } from '../useIsShortWindow';
+
 const UNITS = ['t', 'yd3'] as const;
-/** Below this window height, the card shrinks so that the whole keypad shows without scrolling. */
-const COMPACT_HEIGHT = 740;
 
 interface QuantityCardProps {
   assignment: DriverAssignment;
@@ -33,7 +33,7 @@ export function QuantityCard({
 }: QuantityCardProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortWindow();
   const { capacityTons } = assignment.truck;
   const capacity = formatNumber(capacityTons);
   const shownQuantity = input.quantityText || '0';
@@ -87,5 +87,5 @@ export function QuantityCard({
 
 const styles = StyleSheet.create({
   compactCard: { gap: spacing.xs, paddingVertical: spacing.sm },
-  largeQuantity: { fontSize: 64, lineHeight: 78, letterSpacing: -1.5 },
+  largeQuantity: { fontSize: 60, lineHeight: 70, letterSpacing: -1.5 },
 });
