@@ -113,7 +113,10 @@ export function createSession(services: Services) {
     store.setState({ language: await sessionStorage.readLanguage() });
     const { token, user, isDriverModeOn, lateUpload } = await sessionStorage.readSession();
     store.setState({ lateUpload });
-    if (!token) return setSignedOut(store.getState().signOutError);
+    if (!token) {
+      const { signOutError } = store.getState();
+      return setSignedOut(isSessionRefusal(signOutError) ? signOutError : null);
+    }
     if (user && (user.role === 'driver' || isDriverModeOn)) {
       setSignedIn(token, user, true);
       return void refreshUser();
