@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { useTruckStatuses, type TruckScope } from '@/hooks/useTruckStatuses';
 import type { Schemas } from '@/services/api/client';
 import { spacing } from '@/theme/theme';
 
+import { useMapViewState } from '../useMapViewState';
 import { ConnectionNotice } from './ConnectionNotice';
 import { MapCallouts } from './MapCallouts';
 import { MAP_HEADER_HEIGHT, MapHeader } from './MapHeader';
@@ -58,29 +59,16 @@ export function TruckMapView(props: TruckMapViewProps) {
   const roster = getVisibleData(query);
   useProjectRooms(projectId ? [] : (roster?.projectIds ?? []));
 
-  const [filter, setFilter] = useState(props.initialFilter ?? 'all');
-  const [requestedTruckId, setRequestedTruckId] = useState(props.initialTruckId);
-  const [isListRequested, setIsListRequested] = useState(false);
+  const view = useMapViewState({
+    filter: props.initialFilter ?? 'all',
+    truckId: props.initialTruckId,
+  });
+  const { filter, selectTruck, showMap, showList } = view;
   const [hasMap, setHasMap] = useState(true);
   const isFocused = useIsFocused();
   const headerHeight = useSafeAreaInsets().top + MAP_HEADER_HEIGHT;
   const bottomInset = useBottomInset();
   const sheetHeight = Math.min(MAX_SHEET_HEIGHT, useWindowDimensions().height * 0.42) + bottomInset;
-
-  const selectTruck = useCallback((truckId: string | undefined) => {
-    setRequestedTruckId(truckId);
-    setIsListRequested(false);
-  }, []);
-
-  function changeFilter(nextFilter: TruckFilter): void {
-    setFilter(nextFilter);
-    setRequestedTruckId(undefined);
-  }
-
-  function toggleList(): void {
-    setIsListRequested(!isListRequested);
-    setRequestedTruckId(undefined);
-  }
 
   if (!roster || props.areSitesLoading) {
     return (
@@ -92,9 +80,10 @@ export function TruckMapView(props: TruckMapViewProps) {
     );
   }
 
-  const selectedTruckId = roster.truckIds.find((truckId) => truckId === requestedTruckId);
-  const isListOpen = isListRequested || !hasMap;
+  const selectedTruckId = roster.truckIds.find((truckId) => truckId === view.truckId);
+  const isListOpen = view.isListOpen || !hasMap;
   const noTrucksCard = roster.truckIds.length === 0 && <NoTrucksCard onRequest={onRequestTrucks} />;
+  const toggleList = isListOpen ? showMap : () => showList(filter);
   const calloutHeight = noTrucksCard ? NO_TRUCKS_CARD_HEIGHT : CALLOUT_HEIGHT;
   const connectionNotice = (
     <ConnectionNotice hasError={query.isError} onRetry={() => void query.refetch()} />
@@ -139,10 +128,7 @@ export function TruckMapView(props: TruckMapViewProps) {
                 projectId={projectId}
                 filter={filter}
                 onSelectTruck={selectTruck}
-                onShowList={(listFilter) => {
-                  setFilter(listFilter);
-                  setIsListRequested(true);
-                }}
+                onShowList={showList}
               />
             ))}
         </View>
@@ -153,7 +139,7 @@ export function TruckMapView(props: TruckMapViewProps) {
         hasBackButton={!isTopLevel}
         filter={filter}
         isListOpen={isListOpen}
-        onChangeFilter={changeFilter}
+        onChangeFilter={view.changeFilter}
         onToggleList={hasMap ? toggleList : undefined}
       />
       {selectedTruckId && (
@@ -162,12 +148,10 @@ export function TruckMapView(props: TruckMapViewProps) {
           truckId={selectedTruckId}
           collapsedHeight={sheetHeight}
           topInset={headerHeight}
-          onClose={() => selectTruck(undefined)}
+          onClose={showMap}
         />
       )}
-      {isFocused && (selectedTruckId || isListRequested) && (
-        <AndroidBackAction onBack={() => selectTruck(undefined)} />
-      )}
+      {isFocused && (selectedTruckId || view.isListOpen) && <AndroidBackAction onBack={showMap} />}
     </View>
   );
 }
