@@ -1,5 +1,7 @@
 import asyncio
 from datetime import UTC, date, datetime
+from itertools import pairwise
+from random import Random
 
 import pytest
 import time_machine
@@ -215,3 +217,23 @@ async def test_driver_hears_that_the_dispatcher_ended_the_shift(job, sign_in, co
     driver_socket = await connect_socket(job.driver)
     await post_end(await sign_in(job.dispatcher), job.assignment, get_time(23))
     assert (await driver_socket.wait_for_event("assignment:changed"))["state"] == "ended"
+
+
+@pytest.mark.parametrize("seed", range(5))
+async def test_shifts_on_a_truck_never_overlap_in_any_order(
+    create_driver, truck, describe_work, seed
+):
+    random = Random(seed)
+    drivers = [await create_driver(truck) for _ in range(2)]
+    operations = [
+        (random.choice([post_start, post_end]), random.choice(drivers), get_time(hour))
+        for hour in range(8, 23)
+    ]
+    for post_operation, driver, at in random.choices(operations, k=20):
+        (await post_operation(*driver, at)).raise_for_status()
+
+    work = [await describe_work(assignment) for _, assignment in drivers]
+    intervals = sorted((start, end or 24) for _, hours in work for start, end in hours)
+    assert all(earlier[1] <= later[0] for earlier, later in pairwise(intervals))
+    for state, hours in work:
+        assert (state == "active") == any(end is None for _, end in hours)
