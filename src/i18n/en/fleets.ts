@@ -62,7 +62,7 @@ export const fleets = {
     invalidAmount: 'Enter an amount from 0.01 to 100,000, like 120.50.',
     firstHint: 'The first rate also covers loads already hauled. The fleet is notified.',
     effectiveDate: 'Starts on',
-    changeHint: 'Earlier loads and issued invoices keep their rate. The fleet is notified.',
+    changeHint: 'Loads before that day and issued invoices keep their rate. The fleet is notified.',
     save: 'Save rate',
     saved: 'Rate saved: {{rate}}',
     history: 'History',
@@ -87,7 +87,7 @@ export const fleets = {
     noTrucksMessage: 'Add your trucks and invite their drivers. Then assign them to requests.',
     search: 'Search by number or plate',
     joinHint: 'Enter the code from their invite',
-    invoicesHint: 'What contractors owe and have paid you',
+    invoicesHint: 'What you’re owed and paid',
   },
   truck: {
     number: 'Truck number',

@@ -70,7 +70,7 @@ export const fleets: typeof english = {
     firstHint: 'La primera tarifa también cubre las cargas ya acarreadas. Se avisa a la flota.',
     effectiveDate: 'Empieza el',
     changeHint:
-      'Las cargas anteriores y las facturas emitidas conservan su tarifa. Se avisa a la flota.',
+      'Las cargas anteriores a ese día y las facturas emitidas conservan su tarifa. Se avisa a la flota.',
     save: 'Guardar tarifa',
     saved: 'Tarifa guardada: {{rate}}',
     history: 'Historial',

@@ -12,6 +12,7 @@ import { PagedList } from '@/components/shared/PagedList';
 import { getVisibleData } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { SearchField } from '@/components/shared/TextField';
+import { matchesSearch } from '@/domain/search';
 import { useLiveProjects } from '@/hooks/useProjects';
 import { useHasRole, useUser } from '@/hooks/useSession';
 import type { Schemas } from '@/services/api/client';
@@ -72,7 +73,7 @@ export function ProjectsScreen() {
 
   const projects = getVisibleData(query) ?? [];
   const matches = projects.filter(({ name, jobNumber }) =>
-    `${name} ${jobNumber}`.toLowerCase().includes(searchText.trim().toLowerCase()),
+    matchesSearch(searchText, name, jobNumber),
   );
   const filterMatches = (value: Status) => matches.filter((project) => project.status === value);
 

@@ -62,6 +62,7 @@ export function FleetListScreen({ projectId, subtitle }: FleetListScreenProps) {
           return (
             <>
               {links.filter(isCurrent).map(renderCard)}
+              {isManager && projectId && <OtherFleets projectId={projectId} />}
               {!links.some(isCurrent) && (
                 <EmptyState
                   title={t('fleets.list.emptyTitle')}
@@ -69,7 +70,6 @@ export function FleetListScreen({ projectId, subtitle }: FleetListScreenProps) {
                   action={isManager ? inviteAction : undefined}
                 />
               )}
-              {isManager && projectId && <OtherFleets projectId={projectId} />}
               {formerLinks.length > 0 && <SectionTitle title={t('fleets.list.former')} />}
               {formerLinks.map(renderCard)}
             </>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Navigation from 'lucide-react-native/icons/navigation';
+import Clock from 'lucide-react-native/icons/clock';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -64,8 +64,8 @@ export function ActiveAssignments({ link: { activeAssignments } }: LinkProps) {
         renderItem={({ id, projectId, projectName, truckId, truckNumber, driverName }) => (
           <ListRow
             key={id}
-            icon={Navigation}
-            tone="enRoute"
+            icon={Clock}
+            tone="success"
             title={joinDetails(t('common.truck', { number: truckNumber }), driverName)}
             subtitle={projectName}
             onPress={() => navigation.navigate('LiveMap', { projectId, truckId })}

@@ -10,6 +10,7 @@ import { SectionTitle } from '@/components/shared/Details';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { QueryView } from '@/components/shared/QueryView';
 import { SearchField } from '@/components/shared/TextField';
+import { matchesSearch } from '@/domain/search';
 import { useTrucks } from '@/hooks/useFleets';
 import type { Schemas } from '@/services/api/client';
 
@@ -23,9 +24,7 @@ interface SearchableTrucksProps {
 function SearchableTrucks({ trucks, onEdit }: SearchableTrucksProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const matches = trucks.filter(({ number, plate }) =>
-    `${number} ${plate}`.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const matches = trucks.filter(({ number, plate }) => matchesSearch(searchText, number, plate));
 
   return (
     <>
