@@ -1,6 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
+// A component's first render also loads its modules, which takes seconds on a cold cache.
+configure({ asyncUtilTimeout: 10_000 });
+
 require('react-native-reanimated').setUpTests();
 
 jest.mock('react-native-keyboard-controller', () =>
