@@ -157,6 +157,10 @@ test('a manager who launches offline resumes without a new code', async ({ apiUr
 
 test('a removed driver lands on sign-in with the reason', async ({ apiUrl, openApp }) => {
   const { dispatcher, driver } = await createJob(apiUrl);
+  const driverPage = await openApp(driver);
+  const appUrl = driverPage.url();
+  // The driver's app is closed during the removal.
+  await driverPage.goto('about:blank');
   const dispatcherPage = await openApp(dispatcher, '/team');
 
   await getButton(dispatcherPage, /Drew Carter/).click();
@@ -164,6 +168,6 @@ test('a removed driver lands on sign-in with the reason', async ({ apiUrl, openA
   await getButton(dispatcherPage, 'Remove').click();
   await expect(getButton(dispatcherPage, /Drew Carter/)).toBeHidden();
 
-  const driverPage = await openApp(driver);
+  await driverPage.goto(appUrl);
   await expect(driverPage.getByText('You were removed from your company.')).toBeVisible();
 });
