@@ -12,6 +12,9 @@ import { createJob, type Job } from '../support/scenario';
 import { createBillingScenario, tapButton } from './billingScenario';
 import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
 
+// Each test files dozens of tickets through the API.
+test.slow();
+
 const VARIANTS = [
   { locale: 'en', suffix: '', options: {} },
   { locale: 'es', suffix: '-es', options: SMALL_SPANISH_PHONE },

@@ -164,7 +164,9 @@ async def fetch_pending_deductions(
 def group_by_truck_day(tickets: list[ApprovedTicket]) -> dict[TruckDayKey, list[ApprovedTicket]]:
     """Group `tickets`, in the order of an invoice's lines."""
     groups: defaultdict[TruckDayKey, list[ApprovedTicket]] = defaultdict(list)
-    for ticket in sorted(tickets, key=lambda t: (t.work_date, t.truck_number, t.ended_at, t.number)):
+    for ticket in sorted(
+        tickets, key=lambda t: (t.work_date, t.truck_number, t.ended_at, t.number)
+    ):
         groups[ticket.truck_id, ticket.work_date].append(ticket)
     return groups
 

@@ -9,30 +9,14 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, s
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.models.accounts import Company, Locale, User
-from loadstamp.models.tickets import Ticket, TicketState, Unit
+from loadstamp.models.tickets import Ticket, Unit
 from loadstamp.reports.timings import ReportScope, build_timed_tickets
+from loadstamp.tickets.texts import TEXTS
 
 CHUNK_ROW_COUNT = 1000
 # Without it, spreadsheets read UTF-8 as a legacy encoding.
 BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
-
-STATE_NAMES = {
-    Locale.EN: {
-        TicketState.OPEN: "Open",
-        TicketState.SUBMITTED: "To review",
-        TicketState.APPROVED: "Approved",
-        TicketState.DISPUTED: "Disputed",
-        TicketState.INVOICED: "Invoiced",
-    },
-    Locale.ES: {
-        TicketState.OPEN: "Abierta",
-        TicketState.SUBMITTED: "Por revisar",
-        TicketState.APPROVED: "Aprobada",
-        TicketState.DISPUTED: "En disputa",
-        TicketState.INVOICED: "Facturada",
-    },
-}
 
 
 def escape_formula(text: SQLColumnExpression[Any]) -> ColumnElement[str]:
@@ -75,7 +59,7 @@ def select_rows(scope: ReportScope) -> tuple[list[str], Select[*tuple[Any, ...]]
         ("Dump (min)", "Descarga (min)", format_minutes(ticket.dump_s)),
         ("Return (min)", "Regreso (min)", format_minutes(ticket.return_s)),
         ("Cycle (min)", "Ciclo (min)", format_minutes(ticket.cycle_s)),
-        ("State", "Estado", case(STATE_NAMES[locale], value=ticket.state)),
+        ("State", "Estado", case(TEXTS[locale]["states"], value=ticket.state)),
         ("Flags", "Alertas", func.jsonb_array_length(ticket.flags)),
     ]
     headers = [english if locale == Locale.EN else spanish for english, spanish, _ in columns]

@@ -46,7 +46,7 @@ async def test_row_describes_its_ticket_in_project_time(add_ticket, export_rows,
         "Dump (min)": "5.0",
         "Return (min)": "15.0",
         "Cycle (min)": "45.0",
-        "State": "To review",
+        "State": "Submitted",
         "Flags": "0",
     }
     assert (second_row["Work date"], second_row["Loaded"]) == ("2026-09-07", "2026-09-07 19:25:00")
@@ -88,4 +88,4 @@ async def test_headers_and_states_follow_the_users_language(add_ticket, export_r
     await factory.update_row(job.manager, locale=Locale.ES)
     await add_ticket()
 
-    assert (await export_rows())[0]["Estado"] == "Por revisar"
+    assert (await export_rows())[0]["Estado"] == "Enviada"

@@ -64,9 +64,6 @@ function InvoiceHeader({ invoice }: { invoice: InvoiceDetail }) {
         />
       )}
       <InvoiceSummaryCard invoice={invoice} state={state}>
-        {!isManager && (
-          <DetailRow label={t('invoices.summary.billTo')} value={invoice.contractorName} />
-        )}
         {issuedAt && <DetailRow label={t('invoices.summary.issued')} value={formatDay(issuedAt)} />}
         {paidAt && <DetailRow label={t('invoices.summary.paid')} value={formatDay(paidAt)} />}
         {isManager && state === 'issued' && <VoidInvoiceButton invoice={invoice} />}

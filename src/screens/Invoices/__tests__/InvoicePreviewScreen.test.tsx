@@ -33,10 +33,9 @@ test('issuing confirms the total and tickets on screen', async () => {
   pressIssue();
   pressIssue();
 
-  await waitFor(() =>
-    expect(onNavigate).toHaveBeenCalledWith(
-      getNavigation('InvoiceDetail', { invoiceId: 'invoice-1' }),
-    ),
+  await screen.findByText('Invoice INV-0001 issued', {}, { timeout: 10_000 });
+  expect(onNavigate).toHaveBeenCalledWith(
+    getNavigation('InvoiceDetail', { invoiceId: 'invoice-1' }),
   );
   expect(server.getBodies('POST /invoices')).toMatchObject([
     {

@@ -13,6 +13,7 @@ import {
   type InvoicePreview,
 } from '@/domain/invoices';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasRole } from '@/hooks/useSession';
 
 import { InvoiceStateBadge } from './InvoiceStateBadge';
 
@@ -26,6 +27,7 @@ interface InvoiceSummaryCardProps {
 export function InvoiceSummaryCard({ invoice, state, children }: InvoiceSummaryCardProps) {
   const { t } = useTranslation();
   const { formatDateRange, formatMoney, formatRate } = useFormat();
+  const isDispatcher = useHasRole('dispatcher');
   const { currency } = invoice;
   const rates = getDistinctRates(invoice.lines).map((rate) => formatRate({ ...rate, currency }));
 
@@ -42,6 +44,9 @@ export function InvoiceSummaryCard({ invoice, state, children }: InvoiceSummaryC
       </Column>
       <Column gap="sm">
         <DetailRow label={t('invoices.summary.payTo')} value={invoice.fleetName} />
+        {isDispatcher && (
+          <DetailRow label={t('invoices.summary.billTo')} value={invoice.contractorName} />
+        )}
         <DetailRow
           label={t('invoices.summary.period')}
           value={formatDateRange(getPeriod(invoice))}
