@@ -142,6 +142,7 @@ export const dispatch = {
   errors: {
     request_site_unavailable: 'One of these sites was removed from the project. Choose another.',
     request_fleet_unavailable: 'One of these fleets is no longer on the project.',
+    project_closed: 'This project is closed.',
     request_cancelled: 'This request was cancelled.',
     request_filled: 'This request is already filled.',
     request_overfilled: 'That’s too many trucks. This request needs only {{count}} more.',

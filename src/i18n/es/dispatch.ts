@@ -147,6 +147,7 @@ export const dispatch: typeof english = {
   errors: {
     request_site_unavailable: 'Uno de estos sitios se quitó del proyecto. Elige otro.',
     request_fleet_unavailable: 'Una de estas flotas ya no está en el proyecto.',
+    project_closed: 'Este proyecto está cerrado.',
     request_cancelled: 'Este pedido se canceló.',
     request_filled: 'Este pedido ya está completo.',
     request_overfilled: 'Son demasiados camiones. Este pedido solo admite {{count}} más.',
