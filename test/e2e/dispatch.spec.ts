@@ -11,13 +11,18 @@ import {
 import { assignTrucks, requestTrucks } from './dispatchActions';
 import { expect, test } from './fixtures';
 
+async function createProjectWithFleet(apiUrl: string) {
+  const manager = await createManager(apiUrl);
+  const project = await createProject(manager);
+  const dispatcher = await inviteFleet(manager, project.id);
+  return { manager, project, dispatcher };
+}
+
 test('acceptance 2: a request for 3 triaxles is partly filled by 2 trucks and filled by a third', async ({
   apiUrl,
   openApp,
 }) => {
-  const manager = await createManager(apiUrl);
-  const project = await createProject(manager);
-  const dispatcher = await inviteFleet(manager, project.id);
+  const { manager, project, dispatcher } = await createProjectWithFleet(apiUrl);
   for (const number of ['201', '202', '203']) await createTruck(dispatcher, number);
   for (const name of ['Ana Ruiz', 'Ben Cole', 'Cy Park']) {
     await inviteColleague(dispatcher, 'driver', name);
@@ -44,9 +49,7 @@ test('a dispatcher opens a request from its notification and declines it with a 
   apiUrl,
   openApp,
 }) => {
-  const manager = await createManager(apiUrl);
-  const project = await createProject(manager);
-  const dispatcher = await inviteFleet(manager, project.id);
+  const { manager, project, dispatcher } = await createProjectWithFleet(apiUrl);
   const page = await openApp(dispatcher);
   await expect(page.getByText('No requests waiting')).toBeVisible();
 
@@ -107,9 +110,7 @@ test('an owner-operator adds their first truck from the assign sheet and drives 
   apiUrl,
   openApp,
 }) => {
-  const manager = await createManager(apiUrl);
-  const project = await createProject(manager);
-  const dispatcher = await inviteFleet(manager, project.id);
+  const { manager, project, dispatcher } = await createProjectWithFleet(apiUrl);
   await createRequest(manager, project, dispatcher);
   const page = await openApp(dispatcher);
 
