@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { matchesSearch } from '@/domain/search';
+
 import { AppText } from './AppText';
 import { DividedRows } from './Card';
 import { Field, PickerField, type FieldProps } from './Field';
@@ -34,7 +36,7 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matches = options.filter(({ label, description = '' }) =>
-    `${label} ${description}`.toLowerCase().includes(searchText.trim().toLowerCase()),
+    matchesSearch(searchText, label, description),
   );
 
   return (
