@@ -10,6 +10,8 @@ export const colors = {
   chartMuted: '#BFE0F3',
   scrim: 'rgba(20, 20, 31, 0.45)',
   backdrop: ['#DAE5F3', '#EAECF8', '#F1E4E0'],
+  /** Blends scrolling content into the backdrop above a transparent footer. */
+  footerFade: ['rgba(238, 231, 233, 0)', 'rgba(238, 231, 233, 1)'],
 } as const;
 
 /** Each `color` has at least 4.5:1 contrast on white and on its `tint`. */

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -66,6 +67,9 @@ export function Screen(props: ScreenProps) {
               { paddingBottom: spacing.md + bottomInset },
             ]}
           >
+            {props.hasTransparentFooter && (
+              <LinearGradient colors={colors.footerFade} style={styles.fade} />
+            )}
             {footer}
           </View>
         </KeyboardStickyView>
@@ -83,6 +87,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
   },
   opaqueFooter: { backgroundColor: colors.surface },
 });
