@@ -25,7 +25,7 @@ test('a first project', async ({ apiUrl, openApp }) => {
   await getButton(page, 'Back').click();
   await addSite(page, 'load', 'Ridge Quarry');
   await addSite(page, 'dump', 'North Fill', { x: 260, y: 110 });
-  await getButton(page, 'Manage team').scrollIntoViewIfNeeded();
+  await getButton(page, 'Add dump site').scrollIntoViewIfNeeded();
   await captureScreen(page, 'project-form-sites');
   await getButton(page, /Ridge Quarry/).click();
   await captureScreen(page, 'site-editor');
