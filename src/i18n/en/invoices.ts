@@ -7,6 +7,7 @@ export const invoices = {
   approvedCount_one: '{{count, number}} approved ticket',
   approvedCount_other: '{{count, number}} approved tickets',
   list: {
+    all: 'All',
     create: 'New invoice',
     toPay: 'To pay',
     toReceive: 'Awaiting payment',

@@ -44,9 +44,9 @@ export const reports = {
   cycleTime: '{{duration}} cycle',
   waitByHour: {
     title: 'Wait by hour',
-    caption: 'Average minutes at the load site, by hour of arrival',
+    caption: 'Average minutes, by hour of arrival',
     total: 'Truck-hours waiting',
-    longest: 'Longest wait, {{hour}}',
+    longest: 'Peak wait, {{hour}}',
   },
   errors: {},
 };

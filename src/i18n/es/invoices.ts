@@ -9,6 +9,7 @@ export const invoices: typeof english = {
   approvedCount_one: '{{count, number}} boleta aprobada',
   approvedCount_other: '{{count, number}} boletas aprobadas',
   list: {
+    all: 'Todas',
     create: 'Nueva factura',
     toPay: 'Por pagar',
     toReceive: 'Por cobrar',

@@ -46,9 +46,9 @@ export const reports: typeof english = {
   cycleTime: '{{duration}} de ciclo',
   waitByHour: {
     title: 'Espera por hora',
-    caption: 'Minutos promedio en el sitio de carga, por hora de llegada',
+    caption: 'Minutos promedio, por hora de llegada',
     total: 'Horas-camión en espera',
-    longest: 'Mayor espera, {{hour}}',
+    longest: 'Pico de espera, {{hour}}',
   },
   errors: {},
 };

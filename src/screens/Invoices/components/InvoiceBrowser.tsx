@@ -55,7 +55,11 @@ export function InvoiceBrowser({ subtitle, projectId, isTopLevel }: InvoiceBrows
 
   const stateChips = (
     <ChipRow>
-      <Chip label={t('common.all')} isSelected={!state} onPress={() => setState(undefined)} />
+      <Chip
+        label={t('invoices.list.all')}
+        isSelected={!state}
+        onPress={() => setState(undefined)}
+      />
       {(isManager ? MANAGER_STATES : FLEET_STATES).map((option) => (
         <Chip
           key={option}

@@ -10,7 +10,7 @@ const CHART_HEIGHT = 190;
 const MAX_BAR_WIDTH = 68;
 const MIN_BAR_HEIGHT = 2;
 // The padding that the library keeps around the plot when both axes are hidden.
-const PLOT_INSETS = { left: 18, right: 14, bottom: 30 };
+const PLOT_INSETS = { left: 10, right: 14, bottom: 30 };
 const CHART_THEME = { background: 'transparent', plotBackground: 'transparent' };
 
 export type ChartColumn = {

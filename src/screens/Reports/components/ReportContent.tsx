@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/shared/AppText';
 import { Card, ListCard } from '@/components/shared/Card';
 import { SectionTitle } from '@/components/shared/Details';
-import { Divider } from '@/components/shared/Layout';
+import { Divider, Row } from '@/components/shared/Layout';
 import { ListRow } from '@/components/shared/ListRow';
 import type { DateRange } from '@/domain/dates';
 import { useFormat } from '@/hooks/useFormat';
@@ -35,9 +35,10 @@ export function ReportContent({ projectId, range, report }: ReportContentProps) 
       <Card>
         <CycleFigures figures={report.overall} />
         <Divider />
-        <AppText variant="caption">
-          {joinDetails(formatDateRange(range), formatLoadTotals(report.overall))}
-        </AppText>
+        <Row wrap gap="xs" justify="space-between">
+          <AppText variant="caption">{formatDateRange(range)}</AppText>
+          <AppText variant="caption">{formatLoadTotals(report.overall)}</AppText>
+        </Row>
       </Card>
       <FleetChartCard fleets={report.fleets} />
       <ListCard>
