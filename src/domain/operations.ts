@@ -9,7 +9,7 @@ export interface Ping {
 }
 
 /** What the phone shows of a ticket that the server has not confirmed yet. */
-export type TicketLabels = Pick<
+type TicketLabels = Pick<
   Schemas['DriverTicketOut'],
   'projectId' | 'workDate' | 'loadSiteName' | 'dumpSiteName'
 >;
@@ -46,7 +46,7 @@ export type Operation = OperationContent & {
   at: string;
 };
 
-export interface Refusal {
+interface Refusal {
   status: number;
   code?: string;
   params: Record<string, unknown>;

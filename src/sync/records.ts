@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage/types';
 
-export const STORED_FORMAT_VERSION = 1;
+const STORED_FORMAT_VERSION = 1;
 
 /** Returns the data of a stored value, or null when this release cannot read it. */
 function parseRecord<Data>(text: string | null): Data | null {

@@ -72,7 +72,7 @@ export const driver: typeof english = {
     sameAsLast: 'Igual que la anterior',
     enterWeight: 'Escribe el peso',
     enterQuantity: 'Escribe la cantidad',
-    truckHolds: 'caben {{capacity}} t',
+    truckHolds: 'caben {{capacity}} ton',
     quantityRequired: 'Escribe una cantidad mayor que 0.',
     overCapacity: 'Excede la capacidad. Caben {{capacity}} toneladas; el límite es {{limit}}.',
     decimalPoint: 'Punto decimal',
