@@ -13,6 +13,7 @@ import { IconLine } from '@/components/shared/Details';
 import { Column, Row } from '@/components/shared/Layout';
 import { Notice } from '@/components/shared/Notice';
 import { Touchable } from '@/components/shared/Touchable';
+import { getCalendarDate } from '@/domain/dates';
 import { useFormat } from '@/hooks/useFormat';
 import type { TicketDetail } from '@/hooks/useTickets';
 import { tones } from '@/theme/theme';
@@ -65,10 +66,13 @@ export function ChecksCard({ ticket }: { ticket: TicketDetail }) {
   const format = useFormat();
   const { status, signedAt, isCorrected } = ticket.signature;
   const siteNames = { loadSite: ticket.loadSiteName, dumpSite: ticket.dumpSiteName };
+  const isSignedOnWorkDate =
+    !!signedAt && getCalendarDate(signedAt, ticket.timeZone) === ticket.workDate;
+  const formatSigningTime = isSignedOnWorkDate ? format.formatTime : format.formatDateTime;
   const signatureText = t(
     `tickets.signature.${status === 'valid' && isCorrected ? 'corrected' : status}`,
     {
-      time: signedAt ? format.formatDateTime(signedAt, ticket.timeZone) : '',
+      time: signedAt ? formatSigningTime(signedAt, ticket.timeZone) : '',
     },
   );
 
