@@ -53,8 +53,8 @@ export function TruckControls({ truck, onMove }: TruckControlsProps) {
   }
 
   const legs = [
-    { label: 'load site', end: loadSite, start: dumpSite },
-    { label: 'dump site', end: dumpSite, start: loadSite },
+    { label: 'load', end: loadSite, start: dumpSite },
+    { label: 'dump', end: dumpSite, start: loadSite },
   ];
   return legs.map(({ label, end, start }) => (
     <Row key={label}>
