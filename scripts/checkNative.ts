@@ -41,6 +41,9 @@ function checkBundles(outputDirectory: string, exportArguments: string[]): strin
     const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
     const sizeBytes = statSync(bundlePath).size;
     const { sources } = readJson(`${bundlePath}.map`);
+    // With another path format, the search for tooling would pass on any bundle.
+    if (!sources.includes('/App.tsx'))
+      throw new Error(`The ${platform} source map lacks /App.tsx.`);
     console.log(`${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB, ${sources.length} modules`);
     return findBundleProblems(sizeBytes, sources).map((problem) => `${platform}: ${problem}`);
   });
