@@ -8,7 +8,12 @@ const DRAFT_RECORD = 'draft';
 
 /** The one load ticket that is being entered. It outlives the process, with its id and photo. */
 export function createDrafts(photos: PhotoService, records: Records, store: DriverStore) {
+  const isSubmitted = ({ ticketId }: TicketDraft) =>
+    store.getState().work.tickets.some(({ id }) => id === ticketId);
+
+  /** Ignores a submitted draft. The next load would otherwise reuse its id, and count as a repeat. */
   async function saveDraft(draft: TicketDraft): Promise<void> {
+    if (isSubmitted(draft)) return;
     const replacedPhotoName = store.getState().draft?.photoName;
     await records.writeRecord(DRAFT_RECORD, draft);
     store.setState({ draft });
@@ -34,9 +39,7 @@ export function createDrafts(photos: PhotoService, records: Records, store: Driv
   async function load(): Promise<void> {
     const draft = await records.readRecord<TicketDraft>(DRAFT_RECORD);
     if (!draft) return;
-    if (store.getState().work.tickets.some(({ id }) => id === draft.ticketId)) {
-      return releaseDraft();
-    }
+    if (isSubmitted(draft)) return releaseDraft();
     store.setState({ draft });
   }
 

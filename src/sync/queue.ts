@@ -27,6 +27,7 @@ type PingsOperation = Extract<Operation, { kind: 'pings' }>;
 export function createQueue(records: Records, store: DriverStore) {
   const runExclusively = createMutex();
   let lastSequence = 0;
+  let failedAppendId: string | null = null;
 
   const getOperations = () => store.getState().operations;
   const findOperation = (id: string) => getOperations().find((operation) => operation.id === id);
@@ -54,8 +55,15 @@ export function createQueue(records: Records, store: DriverStore) {
     mirror([...getOperations()], work);
   }
 
-  function appendOperation(operation: Operation): Promise<void> {
-    return writeOperation({ ...operation, sequence: ++lastSequence });
+  /**
+   * A write that fails may still have taken effect. Its record is removed before another operation
+   * is stored, or the next launch would send it beside the operation that the driver entered again.
+   */
+  async function appendOperation(operation: Operation): Promise<void> {
+    if (failedAppendId) await records.removeRecord(OPERATION_PREFIX + failedAppendId);
+    failedAppendId = findOperation(operation.id) ? null : operation.id;
+    await writeOperation({ ...operation, sequence: ++lastSequence });
+    failedAppendId = null;
   }
 
   function replacePings(chunk: OperationOf<'pings'>): Promise<void> {

@@ -78,6 +78,33 @@ test('a load that could not be stored is reported, and is not shown as saved', a
   expect(phone.state.work.tickets).toEqual([]);
 });
 
+test('a load that is entered again after a write of unknown outcome arrives once', async () => {
+  const storage = new FaultyStorage();
+  const { phone, server } = await startFakeShift({ storage });
+  storage.writesUntilFault = 0;
+  storage.isFaultAfterWrite = true;
+  await expect(phone.engine.submitLoad(phone.createDraft())).rejects.toThrow('Disk full');
+
+  const ticket = await phone.haulLoad();
+  await phone.restart();
+  await phone.engine.refresh();
+
+  expect(server.work.tickets).toMatchObject([ticket]);
+});
+
+test('a photo that finishes after the submission leaves no draft for the next load', async () => {
+  const { phone } = await startFakeShift();
+  const draft = phone.createDraft();
+  phone.photos.capturePhoto = async () => {
+    await phone.engine.submitLoad(draft);
+    return { outcome: 'captured', photoName: 'late.jpg' };
+  };
+
+  await phone.engine.addPhoto(draft);
+
+  expect(phone.state.draft).toBeNull();
+});
+
 test('a cold start offline restores the shift, the open ticket and its status', async () => {
   const { phone } = await startFakeShift();
   phone.isOffline = true;
