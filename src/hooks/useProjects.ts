@@ -13,9 +13,9 @@ function fetchProjects(api: Api) {
 }
 
 /** Every project that the user may see, active and closed, by name. */
-export function useProjects() {
+export function useProjects({ enabled = true } = {}) {
   const api = useApi();
-  return useQuery({ queryKey: ['projects'], queryFn: () => fetchProjects(api) });
+  return useQuery({ queryKey: ['projects'], queryFn: () => fetchProjects(api), enabled });
 }
 
 /** The same projects, with counts that follow the work while `isVisible`. */

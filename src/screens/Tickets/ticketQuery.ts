@@ -20,12 +20,8 @@ export interface FilterSelection {
   isFlaggedOnly?: boolean;
 }
 
-export function toTicketFilters(
-  projectId: string | undefined,
-  selection: FilterSelection,
-): TicketFilters {
+export function toTicketFilters(selection: FilterSelection): TicketFilters {
   return {
-    projectId,
     startDate: selection.dates?.start,
     endDate: selection.dates?.end,
     fleetCompanyId: selection.fleetCompanyId,

@@ -3,13 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Ticket } from '@/hooks/useTickets';
 
 import { createTicket } from '../../../../test/factories/tickets';
+import { createUser } from '../../../../test/factories/users';
 import { FakeApi } from '../../../../test/fakes/api';
 import { renderScreen } from '../../../../test/renderScreen';
 import { TicketsScreen } from '../TicketsScreen';
 
 const TOTALS = { loadCount: 2, tons: '36.20', cubicYards: '0.00' };
 
-function renderTickets(tickets: Ticket[]) {
+function renderTickets(tickets: Ticket[], user = createUser('manager')) {
   const server = new FakeApi()
     .setRecords('/projects', [])
     .setRecords('/tickets', tickets)
@@ -19,7 +20,7 @@ function renderTickets(tickets: Ticket[]) {
       nextCursor: null,
     })
     .reply('GET /tickets/filter-options', { fleets: [], trucks: [] });
-  return renderScreen(TicketsScreen, { server, params: { projectId: 'project-1' } });
+  return renderScreen(TicketsScreen, { server, user, params: { projectId: 'project-1' } });
 }
 
 function createTickets(ticketCount: number) {
@@ -50,6 +51,12 @@ test('a ticket:changed event adds the new ticket', async () => {
   server.setRecords('/tickets', createTickets(2));
   act(() => services.realtime.replayEvents(['ticket:changed', { projectId: 'project-1' }]));
   expect(await screen.findByText('#0002 · Truck 214')).toBeOnTheScreen();
+});
+
+test('a driver is offered neither office entry nor bulk approval', async () => {
+  await renderTickets(createTickets(1), createUser('driver'));
+  await screen.findByText('#0001 · Truck 214');
+  expect(screen.queryByRole('button', { name: /Enter a ticket|^Approve/ })).toBeNull();
 });
 
 test('a search covers every state', async () => {

@@ -31,7 +31,7 @@ export function FilterSheet({
 }: FilterSheetProps) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
-  const isFleet = useHasRole('dispatcher');
+  const isFleet = useHasRole('dispatcher', 'driver');
   const [isPickingDates, setIsPickingDates] = useState(false);
   const { fleets = [], trucks = [] } = useTicketFilterOptions(projectId).data ?? {};
   const { dates, fleetCompanyId, truckId, isFlaggedOnly = false } = selection;

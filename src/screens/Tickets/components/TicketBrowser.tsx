@@ -16,7 +16,7 @@ import { getDeviceTimeZone } from '@/domain/dates';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useProjects } from '@/hooks/useProjects';
 import { useProjectRooms } from '@/hooks/useRealtime';
-import { useHasRole, useUser } from '@/hooks/useSession';
+import { useHasRole, useSession, useUser } from '@/hooks/useSession';
 import { useTicketCounts } from '@/hooks/useTickets';
 
 import {
@@ -45,19 +45,21 @@ export function TicketBrowser({ projectId, isTopLevel, ...initial }: TicketBrows
   const navigation = useNavigation();
   const user = useUser();
   const isReviewer = useHasRole('manager', 'superintendent');
+  const isDriving = useSession((state) => state.isDriverMode);
   const [view, setView] = useState(initial.initialView);
   const [selection, setSelection] = useState(initial.initialSelection);
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'filters' | 'bulkApproval' | null>(null);
 
-  const projects = useProjects().data ?? [];
+  const projects = useProjects({ enabled: !isDriving }).data ?? [];
   const project = projects.find(({ id }) => id === projectId);
   useProjectRooms(projectId ? [projectId] : projects.map(({ id }) => id));
 
   // A number is searched in every state and under no filter, so that the ticket is always found.
   const search = useDebouncedValue(searchText?.trim() ?? '');
-  const filters = search ? { projectId, search } : toTicketFilters(projectId, selection);
+  const scope = { projectId, driverId: isDriving ? user.id : undefined };
+  const filters = { ...scope, ...(search ? { search } : toTicketFilters(selection)) };
   const counts = getVisibleData(useTicketCounts(filters));
   const verifiedCount = isReviewer && view === 'submitted' && !search ? (counts?.verified ?? 0) : 0;
 
@@ -79,11 +81,13 @@ export function TicketBrowser({ projectId, isTopLevel, ...initial }: TicketBrows
         label={t('tickets.list.filters')}
         onPress={() => setOpenSheet('filters')}
       />
-      <IconButton
-        icon={Plus}
-        label={t('tickets.form.enterTitle')}
-        onPress={() => navigation.navigate('OfficeEntry', { projectId })}
-      />
+      {!isDriving && (
+        <IconButton
+          icon={Plus}
+          label={t('tickets.form.enterTitle')}
+          onPress={() => navigation.navigate('OfficeEntry', { projectId })}
+        />
+      )}
     </>
   );
 

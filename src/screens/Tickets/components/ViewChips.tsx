@@ -16,7 +16,7 @@ interface ViewChipsProps {
 
 export function ViewChips({ view, counts, onChange }: ViewChipsProps) {
   const { t } = useTranslation();
-  const isFleet = useHasRole('dispatcher');
+  const isFleet = useHasRole('dispatcher', 'driver');
 
   return (
     <ChipRow>
