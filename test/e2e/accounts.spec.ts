@@ -11,8 +11,8 @@ import {
   signUp,
 } from '../support/scenario';
 import { expect, test } from './fixtures';
+import { getButton, pressButton } from './steps/controls';
 import {
-  getButton,
   openSettings,
   readInviteCode,
   requestCode,
@@ -20,7 +20,7 @@ import {
   signOutThroughScreens,
   signUpThroughScreens,
   typeCode,
-} from './signInSteps';
+} from './steps/signIn';
 
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
@@ -32,9 +32,9 @@ test('acceptance 12: a user who requests deletion is signed out and cannot sign 
   const { driver } = await createJob(apiUrl);
   const page = await openApp(driver, '/settings');
 
-  await getButton(page, 'Request data deletion').click();
-  await getButton(page, 'Delete my data').click();
-  await getButton(page, 'Delete and sign out').click();
+  await pressButton(page, 'Request data deletion');
+  await pressButton(page, 'Delete my data');
+  await pressButton(page, 'Delete and sign out');
   await expect(getHeading(page, 'Sign in or sign up')).toBeVisible();
 
   await signInThroughScreens(page, apiUrl, driver.user.email);
@@ -47,10 +47,10 @@ test('the only manager hands the company to a successor', async ({ apiUrl, openA
   const superintendent = await inviteColleague(manager, 'superintendent', 'Sasha Novak');
   const page = await openApp(manager, '/settings/deletion');
 
-  await getButton(page, /Who takes over/).click();
+  await pressButton(page, /Who takes over/);
   await page.getByRole('radio', { name: /Sasha Novak/ }).click();
-  await getButton(page, 'Delete my data').click();
-  await getButton(page, 'Delete and sign out').click();
+  await pressButton(page, 'Delete my data');
+  await pressButton(page, 'Delete and sign out');
 
   await expect(getHeading(page, 'Sign in or sign up')).toBeVisible();
   expect((await superintendent.get('/me')).role).toBe('manager');
@@ -64,13 +64,13 @@ test('a manager signs up and invites a superintendent, who joins', async ({ apiU
 
   const email = createEmail();
   await openSettings(page);
-  await getButton(page, /^Team/).click();
-  await getButton(page, 'Invite someone').click();
+  await pressButton(page, /^Team/);
+  await pressButton(page, 'Invite someone');
   await page.getByLabel('Their email').fill(` ${email.toUpperCase()} `);
-  await getButton(page, 'Send invite').click();
+  await pressButton(page, 'Send invite');
   const inviteCode = (await readInviteCode(page)).toLowerCase();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
   await signOutThroughScreens(page);
 
   await signUpThroughScreens(page, apiUrl, { email, name: 'Sasha Novak', inviteCode });
@@ -105,7 +105,7 @@ test('a link opened while signed out opens after sign-in', async ({ apiUrl, open
 
   await signInThroughScreens(page, apiUrl, dispatcher.user.email);
   await expect(getHeading(page, 'Haul for Prairie Paving')).toBeVisible();
-  await getButton(page, 'Accept invite').click();
+  await pressButton(page, 'Accept invite');
 
   await expect(getTab(page, 'Requests')).toBeVisible();
   expect((await dispatcher.get('/projects')).items).toHaveLength(2);
@@ -120,7 +120,7 @@ test('a new driver follows an invite link without typing its code', async ({ api
 
   await signUpThroughScreens(page, apiUrl, { email, name: 'Drew Carter' });
   await expect(getHeading(page, 'You’ve joined Example Hauling')).toBeVisible();
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
 
   await expect(getTab(page, 'Today')).toBeVisible();
 });
@@ -136,7 +136,7 @@ test('Spanish applies at once, and stays after sign-out and a restart', async ({
   await expect(getTab(page, 'Proyectos')).toBeVisible();
   expect((await manager.get('/me')).locale).toBe('es');
 
-  await getButton(page, 'Cerrar sesión').click();
+  await pressButton(page, 'Cerrar sesión');
   await page.getByRole('dialog').getByRole('button', { name: 'Cerrar sesión' }).click();
   await expect(getHeading(page, 'Entra o regístrate')).toBeVisible();
   await page.reload();
@@ -150,7 +150,7 @@ test('a manager who launches offline resumes without a new code', async ({ apiUr
   await expect(page.getByText('Can’t reach Loadstamp')).toBeVisible();
 
   await page.unrouteAll();
-  await getButton(page, 'Try again').click();
+  await pressButton(page, 'Try again');
 
   await expect(getTab(page, 'Projects')).toBeVisible();
 });
@@ -163,9 +163,9 @@ test('a removed driver lands on sign-in with the reason', async ({ apiUrl, openA
   await driverPage.goto('about:blank');
   const dispatcherPage = await openApp(dispatcher, '/team');
 
-  await getButton(dispatcherPage, /Drew Carter/).click();
-  await getButton(dispatcherPage, 'Remove from team').click();
-  await getButton(dispatcherPage, 'Remove').click();
+  await pressButton(dispatcherPage, /Drew Carter/);
+  await pressButton(dispatcherPage, 'Remove from team');
+  await pressButton(dispatcherPage, 'Remove');
   await expect(getButton(dispatcherPage, /Drew Carter/)).toBeHidden();
 
   await driverPage.goto(appUrl);

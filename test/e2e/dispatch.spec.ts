@@ -8,8 +8,8 @@ import {
   inviteFleet,
   startShift,
 } from '../support/scenario';
-import { assignTrucks, requestTrucks } from './dispatchActions';
 import { expect, test } from './fixtures';
+import { assignTrucks, requestTrucks } from './steps/dispatch';
 
 async function createProjectWithFleet(apiUrl: string) {
   const manager = await createManager(apiUrl);

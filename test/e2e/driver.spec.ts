@@ -1,15 +1,15 @@
 import { createJob, DUMP_SITE, LOAD_SITE, startShift, type Job } from '../support/scenario';
+import { expect, test } from './fixtures';
+import { pressButton } from './steps/controls';
 import {
   addPhoto,
   expectStatus,
   moveTruck,
-  pressButton,
   ROAD,
   submitLoad,
   typeQuantity,
   withTruckAt,
-} from './driverActions';
-import { expect, test } from './fixtures';
+} from './steps/driver';
 
 async function listTickets({ manager, project }: Job) {
   return (await manager.get(`/tickets?projectId=${project.id}`)).items;

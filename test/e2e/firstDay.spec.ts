@@ -1,16 +1,16 @@
 import { createEmail } from '../support/scenario';
-import { assignTrucks, requestTrucks } from './dispatchActions';
-import { ROAD, submitLoad, withTruckAt } from './driverActions';
 import { expect, test } from './fixtures';
-import { issueInvoice, markInvoicePaid, openInvoicePreview } from './invoiceActions';
+import { openTab, pressButton } from './steps/controls';
+import { assignTrucks, requestTrucks } from './steps/dispatch';
+import { ROAD, submitLoad, withTruckAt } from './steps/driver';
+import { issueInvoice, markInvoicePaid, openInvoicePreview } from './steps/invoices';
 import {
   addTruckThroughScreens,
   createProjectThroughScreens,
   inviteFleetThroughScreens,
-  openTab,
   setRateThroughScreens,
-} from './projectSteps';
-import { getButton, readInviteCode, signUpThroughScreens } from './signInSteps';
+} from './steps/projects';
+import { readInviteCode, signUpThroughScreens } from './steps/signIn';
 
 test('three new users go from sign-up to a paid invoice through the screens alone', async ({
   apiUrl,
@@ -39,43 +39,43 @@ test('three new users go from sign-up to a paid invoice through the screens alon
   await test.step('the invited driver joins', async () => {
     const email = createEmail();
     await dispatcher.getByRole('radio', { name: 'Drivers' }).click();
-    await getButton(dispatcher, 'Invite driver').click();
+    await pressButton(dispatcher, 'Invite driver');
     await dispatcher.getByLabel('Their email').fill(email);
-    await getButton(dispatcher, 'Send invite').click();
+    await pressButton(dispatcher, 'Send invite');
     const inviteCode = await readInviteCode(dispatcher);
-    await getButton(dispatcher, 'Done').click();
+    await pressButton(dispatcher, 'Done');
     await signUpThroughScreens(driver, apiUrl, { email, name: 'Drew Carter', inviteCode });
   });
 
   await test.step('the manager requests a truck, and the dispatcher assigns it', async () => {
     await openTab(manager, 'Projects');
-    await getButton(manager, 'Requests').click();
+    await pressButton(manager, 'Requests');
     await requestTrucks(manager, { isForToday: true });
     await openTab(dispatcher, 'Requests');
     await assignTrucks(dispatcher, { '214': 'Drew Carter' });
   });
 
   await test.step('the driver hauls a load', async () => {
-    await getButton(driver, 'Start shift').click();
+    await pressButton(driver, 'Start shift');
     await submitLoad(driver, '18');
-    await getButton(driver, 'Complete dump').click();
-    await getButton(driver, 'Complete it here').click();
+    await pressButton(driver, 'Complete dump');
+    await pressButton(driver, 'Complete it here');
   });
 
   await test.step('the manager approves the ticket', async () => {
-    await getButton(manager, 'Back').click();
-    await getButton(manager, 'Back').click();
-    await getButton(manager, 'Tickets').click();
-    await getButton(manager, /#0001/).click();
-    await getButton(manager, 'Approve').click();
+    await pressButton(manager, 'Back');
+    await pressButton(manager, 'Back');
+    await pressButton(manager, 'Tickets');
+    await pressButton(manager, /#0001/);
+    await pressButton(manager, 'Approve');
     await expect(manager.getByText('Approved', { exact: true }).first()).toBeVisible();
-    await getButton(manager, 'Back').click();
-    await getButton(manager, 'Back').click();
+    await pressButton(manager, 'Back');
+    await pressButton(manager, 'Back');
   });
 
   await test.step('the manager sets a rate, invoices the load and marks it paid', async () => {
     await setRateThroughScreens(manager, 'Example Hauling', '120');
-    await getButton(manager, 'Back').click();
+    await pressButton(manager, 'Back');
     await openTab(manager, 'Invoices');
     await openInvoicePreview(manager);
     await issueInvoice(manager);

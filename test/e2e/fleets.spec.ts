@@ -7,13 +7,12 @@ import {
   signUp,
 } from '../support/scenario';
 import { expect, test } from './fixtures';
+import { getButton, openTab, pressButton } from './steps/controls';
 import {
   addTruckThroughScreens,
   inviteFleetThroughScreens,
-  openTab,
   setRateThroughScreens,
-} from './projectSteps';
-import { getButton } from './signInSteps';
+} from './steps/projects';
 
 test('an invited fleet joins and sees the rate that the manager typed', async ({
   apiUrl,
@@ -39,8 +38,8 @@ test('a dispatcher adds a truck and archives it', async ({ apiUrl, openApp }) =>
   const page = await openApp(await inviteFleet(manager, (await createProject(manager)).id));
 
   await addTruckThroughScreens(page, '214');
-  await getButton(page, /Truck 214/).click();
-  await getButton(page, 'Archive truck').click();
+  await pressButton(page, /Truck 214/);
+  await pressButton(page, 'Archive truck');
   const confirmation = page.getByRole('dialog', { name: 'Archive truck 214?' });
   await confirmation.getByRole('button', { name: 'Archive truck' }).click();
 
@@ -51,8 +50,8 @@ test('a removed fleet loses the project', async ({ apiUrl, openApp }) => {
   const { manager, dispatcher, project } = await createJob(apiUrl);
   const page = await openApp(manager, `/projects/${project.id}/fleets`);
 
-  await getButton(page, /Example Hauling/).click();
-  await getButton(page, 'Remove fleet').click();
+  await pressButton(page, /Example Hauling/);
+  await pressButton(page, 'Remove fleet');
   await page.getByRole('dialog').getByRole('button', { name: 'Remove fleet' }).click();
 
   await expect(getButton(page, 'Invite again')).toBeVisible();

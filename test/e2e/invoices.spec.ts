@@ -11,7 +11,7 @@ import {
 } from '../support/billing';
 import { createJob } from '../support/scenario';
 import { expect, test } from './fixtures';
-import { issueInvoice, markInvoicePaid, openInvoicePreview } from './invoiceActions';
+import { issueInvoice, markInvoicePaid, openInvoicePreview } from './steps/invoices';
 
 const YESTERDAY = getDaysAgo(1);
 const THREE_LOADS = [{ arrival: '07:00' }, { arrival: '08:00' }, { arrival: '09:00' }];

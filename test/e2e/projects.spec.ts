@@ -10,8 +10,9 @@ import {
 } from '../support/scenario';
 import { sendPings, sendStatus } from '../support/trucks';
 import { expect, test } from './fixtures';
-import { createProjectThroughScreens } from './projectSteps';
-import { getButton, signUpThroughScreens } from './signInSteps';
+import { getButton, pressButton } from './steps/controls';
+import { createProjectThroughScreens } from './steps/projects';
+import { signUpThroughScreens } from './steps/signIn';
 
 test('acceptance 1: a new manager creates a project, which is listed with 0 trucks', async ({
   apiUrl,
@@ -23,7 +24,7 @@ test('acceptance 1: a new manager creates a project, which is listed with 0 truc
   await expect(page.getByText('Start your first haul')).toBeVisible();
 
   await createProjectThroughScreens(page);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(getButton(page, /Route 9 Widening/)).toHaveAccessibleName(/ 0 Active trucks/);
 });
@@ -40,7 +41,7 @@ test('acceptance 11: a deep link to another project is denied to a superintenden
   const page = await openApp(superintendent, `/projects/${otherProject.id}`);
 
   await expect(page.getByText('Access denied')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getButton(page, /Mill Creek Levee/)).toBeVisible();
   await expect(page.getByText(otherProject.name)).toHaveCount(0);
 });
@@ -51,17 +52,17 @@ test('a manager edits a site and chooses a superintendent', async ({ apiUrl, ope
   const project = await createProject(manager);
   const page = await openApp(manager, `/projects/${project.id}`);
 
-  await getButton(page, 'Edit').click();
-  await getButton(page, /Ridge Quarry/).click();
-  await getButton(page, 'Increase Radius').click();
-  await getButton(page, 'Save site').click();
+  await pressButton(page, 'Edit');
+  await pressButton(page, /Ridge Quarry/);
+  await pressButton(page, 'Increase Radius');
+  await pressButton(page, 'Save site');
   await page.getByRole('checkbox', { name: /Riley Chen/ }).click();
-  await getButton(page, 'Save changes').click();
+  await pressButton(page, 'Save changes');
 
   await expect(page.getByText('Next steps')).toBeVisible();
   const { sites } = await superintendent.get(`/projects/${project.id}`);
   expect(sites[0]).toMatchObject({ id: project.sites[0].id, radiusM: 200 });
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Edit');
   await expect(getButton(page, /Ridge Quarry/)).toContainText('200 m');
 });
 
@@ -70,13 +71,13 @@ test('a closed project moves to the closed list', async ({ apiUrl, openApp }) =>
   const project = await createProject(manager);
   const page = await openApp(manager, `/projects/${project.id}`);
 
-  await getButton(page, 'Edit').click();
-  await getButton(page, 'Close project').click();
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Close project');
   await page.getByRole('dialog').getByRole('button', { name: 'Close project' }).click();
   await expect(getButton(page, 'Reopen project')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(page.getByText('This project is closed')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('radio', { name: 'Closed 1' })).toBeVisible();
 });

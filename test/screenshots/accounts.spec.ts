@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, requestCode, signInThroughScreens, typeCode } from '../e2e/signInSteps';
+import { getButton, pressButton } from '../e2e/steps/controls';
+import { requestCode, signInThroughScreens, typeCode } from '../e2e/steps/signIn';
 import {
   createJob,
   createProject,
@@ -16,7 +17,7 @@ const LONG_COMPANY_NAME = 'Construcciones y Movimientos de Tierra del Medio Oest
 const MAX_ATTEMPT_COUNT = 5;
 
 async function openAndCapture(page: Page, buttonName: string | RegExp, name: string) {
-  await getButton(page, buttonName).click();
+  await pressButton(page, buttonName);
   await captureScreen(page, name);
 }
 
@@ -59,7 +60,7 @@ test('sign-in and sign-up', async ({ apiUrl, openApp }) => {
   await expect(page.getByText('Too many wrong tries')).toBeVisible();
   await captureScreen(page, 'sign-in-code-locked');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await signInThroughScreens(page, apiUrl, email);
   await page.getByLabel('Your name').fill('Morgan Lee');
   await captureScreen(page, 'sign-up-company');
@@ -89,20 +90,20 @@ test('manager settings and team', async ({ apiUrl, openApp }) => {
   await expect(page.getByText('Morgan Lee')).toBeVisible();
   await captureScreen(page, 'settings-manager');
   await openAndCapture(page, 'Edit profile', 'settings-profile');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await openAndCapture(page, /^Team/, 'team-empty');
 
   await addMember(manager, 'superintendent', 'Sasha Novak', 'sasha@example.com');
   await inviteColleague(manager, 'superintendent', 'Tomás Rivera');
   await manager.post('/invites', { email: 'jordan.price@example.com', role: 'manager' });
-  await getButton(page, 'Invite someone').click();
+  await pressButton(page, 'Invite someone');
   await page.getByLabel('Their email').fill('alex.kim@example.com');
   await captureScreen(page, 'team-invite');
   await openAndCapture(page, 'Send invite', 'team-invite-sent');
   await openAndCapture(page, 'Done', 'team');
   await openAndCapture(page, /jordan\.price/, 'team-pending-invite');
   await openAndCapture(page, 'Revoke', 'team-revoke');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await openAndCapture(page, /Sasha Novak/, 'team-member');
   await openAndCapture(page, 'Remove from team', 'team-remove');
   await captureQueryStates(page, 'team', /^\/users$/, { canBeDenied: true });
@@ -139,7 +140,7 @@ test('dispatcher and driver settings', async ({ apiUrl, openApp }) => {
   const driverPage = await openApp(driver, `/invites/${inviteCode}`);
   await getButton(driverPage, 'Continue').waitFor();
   await captureScreen(driverPage, 'invite-link-refused');
-  await getButton(driverPage, 'Continue').click();
+  await pressButton(driverPage, 'Continue');
   await driverPage.getByRole('tab', { name: 'Settings' }).click();
   await captureScreen(driverPage, 'settings-driver');
   await openAndCapture(driverPage, 'Sign out', 'settings-sign-out');
@@ -159,11 +160,11 @@ test('settings in Spanish', async ({ apiUrl, openApp }) => {
   await captureScreen(page, 'settings-es');
   await openAndCapture(page, /^Equipo/, 'team-es');
   await openAndCapture(page, /conductor\.nuevo/, 'team-pending-invite-es');
-  await getButton(page, 'Cerrar').click();
+  await pressButton(page, 'Cerrar');
   await openAndCapture(page, 'Invitar a alguien', 'team-invite-es');
-  await getButton(page, 'Cerrar').click();
-  await getButton(page, 'Atrás').click();
+  await pressButton(page, 'Cerrar');
+  await pressButton(page, 'Atrás');
   await openAndCapture(page, /^Unirse a un contratista/, 'join-contractor-es');
-  await getButton(page, 'Atrás').click();
+  await pressButton(page, 'Atrás');
   await openAndCapture(page, 'Solicitar borrado de datos', 'deletion-es');
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { getDaysAgo, haulApprovedLoads, setRate, type LoadPlan } from '../support/billing';
 import {
   createManager,
@@ -68,8 +66,4 @@ export async function createBillingScenario(apiUrl: string, locale: 'en' | 'es')
   const perTon = await addFleet(2, 'per_ton', 875, planLoads(4, 1, dirt));
   manager.user = await manager.send('PATCH', '/me', { locale });
   return { manager, project, perLoad, perHour, perTon };
-}
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
 }

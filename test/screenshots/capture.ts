@@ -4,6 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect } from '../e2e/fixtures';
+import { closeSheet, pressButton } from '../e2e/steps/controls';
 
 export { expect, test } from '../e2e/fixtures';
 
@@ -37,6 +38,14 @@ export async function captureScreen(page: Page, name: string) {
   expect.soft(problems, `accessibility of ${name}`).toEqual([]);
 }
 
+/** Captures the sheet that `buttonName` opens, then closes it. */
+export async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, name);
+  await closeSheet(page);
+}
+
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 /**
@@ -65,7 +74,6 @@ export async function captureQueryStates(
   );
   const findState = (title: string) =>
     page.getByText(title, { exact: true }).filter({ visible: true });
-  const retry = () => page.getByRole('button', { name: 'Try again' }).last().click();
 
   await page.reload();
   await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
@@ -76,13 +84,13 @@ export async function captureQueryStates(
   await captureScreen(page, `${name}-offline`);
 
   status = 500;
-  await retry();
+  await pressButton(page, /Try again/);
   await expect(findState('This didn’t load').last()).toBeVisible();
   await captureScreen(page, `${name}-error`);
 
   if (canBeDenied) {
     status = 403;
-    await retry();
+    await pressButton(page, /Try again/);
     await expect(findState('Access denied').last()).toBeVisible();
     await captureScreen(page, `${name}-denied`);
   }

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { closeSheet, pressButton } from '../e2e/steps/controls';
 import { createManager, createProject, createRequest, inviteFleet } from '../support/scenario';
 import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
 import { createDispatchScenario } from './dispatchScenario';
@@ -8,15 +7,6 @@ const VARIANTS = [
   { locale: 'en', suffix: '', options: {} },
   { locale: 'es', suffix: '-es', options: SMALL_SPANISH_PHONE },
 ] as const;
-
-function tapButton(page: Page, name: RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-async function closeSheet(page: Page) {
-  await tapButton(page, /^(Close|Cerrar)$/);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 for (const { locale, suffix, options } of VARIANTS) {
   test(`the dispatcher's request screens in ${locale}`, async ({ apiUrl, openApp }) => {
@@ -27,11 +17,11 @@ for (const { locale, suffix, options } of VARIANTS) {
     await expect(requestCard).toBeVisible();
     await capture('requests-incoming');
 
-    await tapButton(page, /^(Decline|Rechazar)$/);
+    await pressButton(page, /^(Decline|Rechazar)$/);
     await capture('request-decline');
     await closeSheet(page);
 
-    await tapButton(page, /^(Accept and assign|Aceptar y asignar)$/);
+    await pressButton(page, /^(Accept and assign|Aceptar y asignar)$/);
     await page.getByRole('checkbox', { name: /214/ }).click();
     await page.getByRole('checkbox', { name: /215/ }).click();
     await capture('request-assign');
@@ -40,13 +30,13 @@ for (const { locale, suffix, options } of VARIANTS) {
     await requestCard.click();
     await expect(page.getByRole('button', { name: /214/ })).toBeVisible();
     await capture('request-detail-dispatcher');
-    await tapButton(page, /214/);
+    await pressButton(page, /214/);
     await capture('assignment-actions');
-    await tapButton(page, /^(Replace truck|Cambiar camión)/);
+    await pressButton(page, /^(Replace truck|Cambiar camión)/);
     await capture('assignment-replace');
     await closeSheet(page);
-    await tapButton(page, /214/);
-    await tapButton(page, /^(End shift|Terminar turno)$/);
+    await pressButton(page, /214/);
+    await pressButton(page, /^(End shift|Terminar turno)$/);
     await capture('assignment-end-shift');
   });
 
@@ -61,11 +51,11 @@ for (const { locale, suffix, options } of VARIANTS) {
     await requestCard.click();
     await expect(page.getByText(/216/)).toBeVisible();
     await capture('request-detail-contractor');
-    await tapButton(page, /^(Cancel request|Cancelar pedido)$/);
+    await pressButton(page, /^(Cancel request|Cancelar pedido)$/);
     await capture('request-cancel');
     await closeSheet(page);
 
-    await tapButton(page, /^(Repeat|Repetir)/);
+    await pressButton(page, /^(Repeat|Repetir)/);
     const notes = page.getByRole('textbox', { name: /^(Notes|Notas)/ });
     await expect(notes).toBeVisible();
     await capture('request-form');
@@ -85,7 +75,7 @@ test("a new fleet's request states", async ({ apiUrl, openApp }) => {
 
   const request = await createRequest(manager, project, dispatcher);
   const detailPage = await openApp(dispatcher, `/requests/${request.id}`);
-  await tapButton(detailPage, /^Accept and assign$/);
+  await pressButton(detailPage, /^Accept and assign$/);
   await expect(detailPage.getByRole('button', { name: 'Add a truck' })).toBeVisible();
   await captureScreen(detailPage, 'request-assign-empty');
   await captureQueryStates(detailPage, 'request-detail', /^\/truck-requests\/[\da-f-]+$/, {
@@ -101,7 +91,7 @@ test("a new project's request states", async ({ apiUrl, openApp }) => {
   await captureScreen(page, 'project-requests-empty');
   await captureQueryStates(page, 'project-requests', /^\/truck-requests$/, { canBeDenied: true });
 
-  await tapButton(page, /^Request trucks$/);
+  await pressButton(page, /^Request trucks$/);
   await expect(page.getByText('No fleet on this project yet')).toBeVisible();
   await captureScreen(page, 'request-form-empty');
   await captureQueryStates(page, 'request-form', /^\/fleet-links$/, { canBeDenied: true });

@@ -2,15 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { addCalendarDays, getToday } from '@/domain/dates';
 
+import { openTab, pressButton } from '../e2e/steps/controls';
 import {
   addPhoto,
   expectStatus,
   moveTruck,
-  pressButton,
   ROAD,
   submitLoad,
   withTruckAt,
-} from '../e2e/driverActions';
+} from '../e2e/steps/driver';
 import {
   createJob,
   createRequest,
@@ -23,7 +23,14 @@ import {
   TIME_ZONE,
   type Job,
 } from '../support/scenario';
-import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  expect,
+  SMALL_SPANISH_PHONE,
+  test,
+} from './capture';
 
 async function assignJob(job: Job, dayOffset: number, driver = job.driver) {
   const date = addCalendarDays(getToday(TIME_ZONE), dayOffset);
@@ -48,31 +55,15 @@ async function captureWithoutBanners(page: Page, name: string) {
   await captureScreen(page, name);
 }
 
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
-async function captureSheet(
-  page: Page,
-  buttonName: string | RegExp,
-  name: string,
-  closeLabel = 'Close',
-) {
-  await pressButton(page, buttonName);
-  await captureScreen(page, name);
-  await pressButton(page, closeLabel);
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
 test('driver before a shift', async ({ apiUrl, openApp }) => {
   const job = await createJob(apiUrl);
   const driver = await inviteColleague(job.dispatcher, 'driver', 'Alex Kim');
   const page = await openApp(driver);
   await expect(page.getByText('No job today')).toBeVisible();
   await captureScreen(page, 'driver-home-empty');
-  await openTab(page, 'Tickets');
+  await openTab(page, /Tickets/);
   await captureScreen(page, 'driver-tickets-empty');
-  await openTab(page, 'Today');
+  await openTab(page, /Today/);
 
   await assignJob(job, 1, driver);
   await expect(page.getByText('Coming up')).toBeVisible();
@@ -137,7 +128,7 @@ test('driver on a haul', async ({ apiUrl, openApp }) => {
   await expectStatus(page, 'Dumping');
   await captureScreen(page, 'driver-home-dumping-offline');
   await captureSheet(page, 'Couldn’t dump', 'driver-not-dumped');
-  await openTab(page, 'Tickets');
+  await openTab(page, /Tickets/);
   await captureScreen(page, 'driver-tickets');
   await pressButton(page, /No connection/);
   await captureScreen(page, 'driver-queue');
@@ -145,7 +136,7 @@ test('driver on a haul', async ({ apiUrl, openApp }) => {
   await expect(page.getByText('Everything is sent')).toBeVisible();
   await captureScreen(page, 'driver-queue-empty');
   await pressButton(page, 'Back');
-  await openTab(page, 'Today');
+  await openTab(page, /Today/);
 
   // A visit counts as a possible dump once it has lasted 45 s.
   await page.clock.setSystemTime(Date.now() + 60_000);
@@ -198,7 +189,7 @@ test('driver on a small phone in Spanish', async ({ apiUrl, openApp }) => {
   await moveTruck(page, DUMP_SITE);
   await expectStatus(page, 'Descarga');
   await captureScreen(page, 'driver-home-dumping-es');
-  await openTab(page, 'Boletas');
+  await openTab(page, /Boletas/);
   await captureScreen(page, 'driver-tickets-es');
   await pressButton(page, /Sin conexión/);
   await captureScreen(page, 'driver-queue-es');

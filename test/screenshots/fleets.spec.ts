@@ -1,5 +1,4 @@
-import { openTab } from '../e2e/projectSteps';
-import { getButton } from '../e2e/signInSteps';
+import { getButton, openTab, pressButton } from '../e2e/steps/controls';
 import { createBusyContractor, LONG_NAMES } from '../support/busyContractor';
 import { createManager, createProject, inviteFleet, type Account } from '../support/scenario';
 import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
@@ -11,22 +10,22 @@ test('a first fleet', async ({ apiUrl, openApp }) => {
   await expect(page.getByText('No fleets yet')).toBeVisible();
   await captureScreen(page, 'fleets-empty');
 
-  await getButton(page, 'Invite fleet').click();
+  await pressButton(page, 'Invite fleet');
   await page.getByLabel('Company name').fill('Valley Dirt');
   await page.getByLabel('Dispatcher’s email').fill('dispatch@valleydirt.example.com');
   await captureScreen(page, 'fleet-invite');
-  await getButton(page, 'Send invite').click();
+  await pressButton(page, 'Send invite');
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'fleet-invite-code');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
 
-  await getButton(page, /Valley Dirt/).click();
+  await pressButton(page, /Valley Dirt/);
   await expect(getButton(page, 'Resend invite')).toBeVisible();
   await captureScreen(page, 'fleet-detail-invited');
-  await getButton(page, 'Change email').click();
+  await pressButton(page, 'Change email');
   await captureScreen(page, 'fleet-invite-again');
   await captureQueryStates(page, 'fleet-detail', /^\/fleet-links\//, { canBeDenied: true });
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openTab(page, 'Fleets');
   await captureQueryStates(page, 'fleets', /^\/fleet-links$/);
 });
@@ -36,27 +35,27 @@ test('fleets at work', async ({ apiUrl, openApp }) => {
   const page = await openApp(manager, `/projects/${newProject.id}/fleets`);
   await expect(page.getByText('Your other fleets')).toBeVisible();
   await captureScreen(page, 'project-fleets-empty');
-  await getButton(page, 'Add').click();
+  await pressButton(page, 'Add');
   await expect(page.getByText('No fleets yet')).toBeHidden();
   await captureScreen(page, 'project-fleets');
 
   await openTab(page, 'Fleets');
   await expect(getButton(page, /per load/)).toBeVisible();
   await captureScreen(page, 'fleets');
-  await getButton(page, /Example Hauling/).click();
+  await pressButton(page, /Example Hauling/);
   await expect(page.getByText('On shift now')).toBeVisible();
   await captureScreen(page, 'fleet-detail');
-  await getButton(page, /per load/).click();
+  await pressButton(page, /per load/);
   await expect(page.getByText('History')).toBeVisible();
   await captureScreen(page, 'fleet-rate');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Change projects').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Change projects');
   await page.getByRole('checkbox', { name: /Route 9/ }).click();
   await captureScreen(page, 'fleet-projects');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await getButton(page, 'Remove fleet').scrollIntoViewIfNeeded();
   await captureScreen(page, 'fleet-detail-end');
-  await getButton(page, 'Remove fleet').click();
+  await pressButton(page, 'Remove fleet');
   await captureScreen(page, 'fleet-remove');
 });
 
@@ -66,8 +65,8 @@ test('a dispatcher without trucks', async ({ apiUrl, openApp }) => {
   const page = await openApp(dispatcher, '/fleet');
   await expect(page.getByText('Add your first truck')).toBeVisible();
   await captureScreen(page, 'own-fleet-empty');
-  await getButton(page, 'Add truck').click();
-  await getButton(page, 'Save truck').click();
+  await pressButton(page, 'Add truck');
+  await pressButton(page, 'Save truck');
   await captureScreen(page, 'truck-form-invalid');
   await captureQueryStates(page, 'own-fleet', /^\/trucks$/);
 });
@@ -76,9 +75,9 @@ test('a dispatcher at work', async ({ apiUrl, openApp }) => {
   const page = await openApp((await createBusyContractor(apiUrl)).dispatcher, '/fleet');
   await expect(getButton(page, /Truck 214/)).toBeVisible();
   await captureScreen(page, 'own-fleet-trucks');
-  await getButton(page, /Truck 214/).click();
+  await pressButton(page, /Truck 214/);
   await captureScreen(page, 'truck-form');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await page.getByRole('radio', { name: 'Drivers' }).click();
   await expect(page.getByText('Drew Carter')).toBeVisible();
@@ -86,7 +85,7 @@ test('a dispatcher at work', async ({ apiUrl, openApp }) => {
   await page.getByRole('radio', { name: 'Contractors' }).click();
   await expect(getButton(page, /Example Civil/)).toBeVisible();
   await captureScreen(page, 'own-fleet-contractors');
-  await getButton(page, /Example Civil/).click();
+  await pressButton(page, /Example Civil/);
   await expect(page.getByText('On shift now')).toBeVisible();
   await captureScreen(page, 'contractor-detail');
 });
@@ -101,15 +100,15 @@ test('fleets in Spanish on a small phone', async ({ apiUrl, openApp }) => {
   const page = await openInSpanish(accounts.manager, '/fleets');
   await expect(getButton(page, /Transportes/)).toBeVisible();
   await captureScreen(page, 'fleets-es');
-  await getButton(page, /Transportes/).click();
+  await pressButton(page, /Transportes/);
   await expect(page.getByText('Proyectos y tarifas')).toBeVisible();
   await captureScreen(page, 'fleet-detail-es');
-  await getButton(page, /por carga/).click();
+  await pressButton(page, /por carga/);
   await captureScreen(page, 'fleet-rate-es');
 
   const dispatcherPage = await openInSpanish(accounts.dispatcher, '/fleet');
   await expect(getButton(dispatcherPage, /Camión 118/)).toBeVisible();
   await captureScreen(dispatcherPage, 'own-fleet-es');
-  await getButton(dispatcherPage, /Camión 118/).click();
+  await pressButton(dispatcherPage, /Camión 118/);
   await captureScreen(dispatcherPage, 'truck-form-es');
 });

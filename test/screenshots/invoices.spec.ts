@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { closeSheet, goBack, pressButton } from '../e2e/steps/controls';
 import {
   createIssuedInvoice,
   getDaysAgo,
@@ -9,7 +8,7 @@ import {
   haulLoads,
 } from '../support/billing';
 import { createJob, type Job } from '../support/scenario';
-import { createBillingScenario, tapButton } from './billingScenario';
+import { createBillingScenario } from './billingScenario';
 import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
 
 // Each test files dozens of tickets through the API.
@@ -19,9 +18,6 @@ const VARIANTS = [
   { locale: 'en', suffix: '', options: {} },
   { locale: 'es', suffix: '-es', options: SMALL_SPANISH_PHONE },
 ] as const;
-
-const closeSheet = (page: Page) => tapButton(page, /^(Close|Cerrar)$/);
-const goBack = (page: Page) => tapButton(page, /^(Back|Atrás|Volver)$/);
 
 async function issuePastInvoice(job: Job, dayCount: number) {
   const loads = [{ arrival: '07:00' }, { arrival: '08:00' }, { arrival: '09:00' }];
@@ -43,42 +39,42 @@ for (const { locale, suffix, options } of VARIANTS) {
     const page = await openApp(manager, '/invoices', options);
     const capture = (name: string) => captureScreen(page, `invoice-${name}${suffix}`);
 
-    await tapButton(page, /New invoice|Nueva factura/);
+    await pressButton(page, /New invoice|Nueva factura/);
     await expect(page.getByText(/All unbilled|Todo lo pendiente/)).toBeVisible();
     await capture('new');
     await closeSheet(page);
 
-    await tapButton(page, /11 (tickets|boletas)/);
+    await pressButton(page, /11 (tickets|boletas)/);
     await expect(page.getByText(/left out|quedan fuera/)).toBeVisible();
     await capture('preview');
-    await tapButton(page, /left out|quedan fuera/);
+    await pressButton(page, /left out|quedan fuera/);
     await capture('left-out');
     await closeSheet(page);
-    await tapButton(page, /Issue invoice|Emitir factura/);
+    await pressButton(page, /Issue invoice|Emitir factura/);
     await capture('issue');
     await closeSheet(page);
     await goBack(page);
 
-    await tapButton(page, /8 (tickets|boletas)/);
-    await tapButton(page, /long gap|pausa larga/);
-    await tapButton(page, /Deduct time|Descontar tiempo/);
+    await pressButton(page, /8 (tickets|boletas)/);
+    await pressButton(page, /long gap|pausa larga/);
+    await pressButton(page, /Deduct time|Descontar tiempo/);
     await page.getByLabel(/^(Minutes|Minutos)$/).fill('30');
     await page.getByLabel(/^(Reason|Motivo)$/).fill(locale === 'en' ? 'Lunch' : 'Comida');
     await capture('deduction');
-    await tapButton(page, /^(Save|Guardar)$/);
+    await pressButton(page, /^(Save|Guardar)$/);
     await expect(page.getByText(/30 min deducted|Descuento de 30 min/)).toBeVisible();
     await capture('hours');
     await goBack(page);
     await capture('preview-hourly');
     await goBack(page);
 
-    await tapButton(page, /\$0\.00/);
+    await pressButton(page, /\$0\.00/);
     await expect(page.getByText(/Nothing to invoice|Nada que facturar/)).toBeVisible();
     await capture('preview-empty');
-    await tapButton(page, /left out|quedan fuera/);
-    await tapButton(page, /Enter their tons|Indica sus toneladas/);
+    await pressButton(page, /left out|quedan fuera/);
+    await pressButton(page, /Enter their tons|Indica sus toneladas/);
     await capture('tons');
-    await tapButton(page, /need tons|sin toneladas/);
+    await pressButton(page, /need tons|sin toneladas/);
     await capture('tons-factor');
   });
 
@@ -93,22 +89,22 @@ for (const { locale, suffix, options } of VARIANTS) {
 
     await expect(page.getByText(/To pay|Por pagar/)).toBeVisible();
     await capture('list');
-    await tapButton(page, /INV-0003/);
+    await pressButton(page, /INV-0003/);
     await expect(page.getByText(/Share PDF|Enviar PDF/)).toBeVisible({ timeout: 90_000 });
     await capture('detail');
-    await tapButton(page, /Void invoice|Anular factura/);
+    await pressButton(page, /Void invoice|Anular factura/);
     await capture('void-reason');
     await closeSheet(page);
     await goBack(page);
     await page.getByRole('radio', { name: /Void|Anulada/ }).click();
-    await tapButton(page, /INV-0001/);
+    await pressButton(page, /INV-0001/);
     await capture('void');
 
     perLoad.dispatcher.user = await perLoad.dispatcher.send('PATCH', '/me', { locale });
     const fleetPage = await openApp(perLoad.dispatcher, '/invoice-list', options);
     await expect(fleetPage.getByText(/Awaiting payment|Por cobrar/)).toBeVisible();
     await captureScreen(fleetPage, `invoice-fleet-list${suffix}`);
-    await tapButton(fleetPage, /INV-0002/);
+    await pressButton(fleetPage, /INV-0002/);
     await captureScreen(fleetPage, `invoice-fleet-detail${suffix}`);
   });
 }

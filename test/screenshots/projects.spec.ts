@@ -1,5 +1,5 @@
-import { addSite } from '../e2e/projectSteps';
-import { getButton } from '../e2e/signInSteps';
+import { getButton, pressButton } from '../e2e/steps/controls';
+import { addSite } from '../e2e/steps/projects';
 import { createBusyContractor, LONG_NAMES } from '../support/busyContractor';
 import { createManager, createProject, inviteColleague } from '../support/scenario';
 import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
@@ -9,29 +9,29 @@ test('a first project', async ({ apiUrl, openApp }) => {
   await expect(page.getByText('Start your first haul')).toBeVisible();
   await captureScreen(page, 'projects-empty');
 
-  await getButton(page, 'Create project').click();
+  await pressButton(page, 'Create project');
   await expect(page.getByLabel('Project name')).toBeVisible();
   await captureScreen(page, 'project-form-new');
-  await getButton(page, 'Create project').click();
+  await pressButton(page, 'Create project');
   await captureScreen(page, 'project-form-invalid');
-  await getButton(page, /Time zone/).click();
+  await pressButton(page, /Time zone/);
   await captureScreen(page, 'project-form-time-zone');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await page.getByLabel('Project name').fill('Route 9 Widening');
   await page.getByLabel('Job number').fill('2417');
-  await getButton(page, 'Add load site').click();
+  await pressButton(page, 'Add load site');
   await captureScreen(page, 'site-editor-empty');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await addSite(page, 'load', 'Ridge Quarry');
   await addSite(page, 'dump', 'North Fill', { x: 260, y: 110 });
   await getButton(page, 'Add dump site').scrollIntoViewIfNeeded();
   await captureScreen(page, 'project-form-sites');
-  await getButton(page, /Ridge Quarry/).click();
+  await pressButton(page, /Ridge Quarry/);
   await captureScreen(page, 'site-editor');
-  await getButton(page, 'Save site').click();
+  await pressButton(page, 'Save site');
 
-  await getButton(page, 'Create project').click();
+  await pressButton(page, 'Create project');
   await expect(page.getByText('Next steps')).toBeVisible();
   await captureScreen(page, 'dashboard-new');
 });
@@ -44,20 +44,20 @@ test('projects at work', async ({ apiUrl, openApp }) => {
   await captureScreen(page, 'projects-none-closed');
   await page.getByRole('radio', { name: /Active/ }).click();
 
-  await getButton(page, /Route 9/).click();
+  await pressButton(page, /Route 9/);
   await expect(getButton(page, /no signal/)).toBeVisible();
   await captureScreen(page, 'dashboard');
   await getButton(page, /Sample Trucking/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-end');
 
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Edit');
   await getButton(page, 'Close project').scrollIntoViewIfNeeded();
   await captureScreen(page, 'project-form-edit');
-  await getButton(page, 'Close project').click();
+  await pressButton(page, 'Close project');
   await captureScreen(page, 'project-close');
-  await getButton(page, 'Close project').click();
+  await pressButton(page, 'Close project');
   await expect(getButton(page, 'Reopen project')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await page.getByText('This project is closed').scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-closed');
 });
@@ -71,8 +71,8 @@ test('projects of a superintendent', async ({ apiUrl, openApp }) => {
   await captureQueryStates(page, 'projects', /^\/projects$/);
 
   await createProject(manager, { memberIds: [superintendent.user.id] });
-  await getButton(page, 'Try again').click();
-  await getButton(page, /Route 9/).click();
+  await pressButton(page, 'Try again');
+  await pressButton(page, /Route 9/);
   await expect(getButton(page, 'Map')).toBeVisible();
   await captureScreen(page, 'dashboard-superintendent');
   await captureQueryStates(page, 'dashboard', /\/dashboard$/, { canBeDenied: true });
@@ -85,15 +85,15 @@ test('projects in Spanish on a small phone', async ({ apiUrl, openApp }) => {
   await expect(getButton(page, /Ampliación/)).toBeVisible();
   await captureScreen(page, 'projects-es');
 
-  await getButton(page, /Ampliación/).click();
+  await pressButton(page, /Ampliación/);
   await expect(getButton(page, /sin señal/)).toBeVisible();
   await captureScreen(page, 'dashboard-es');
   await getButton(page, /Sample Trucking/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-end-es');
 
-  await getButton(page, 'Editar').click();
+  await pressButton(page, 'Editar');
   await getButton(page, /Zona horaria/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'project-form-es');
-  await getButton(page, /Ridge Quarry/).click();
+  await pressButton(page, /Ridge Quarry/);
   await captureScreen(page, 'site-editor-es');
 });

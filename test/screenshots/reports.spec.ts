@@ -1,4 +1,5 @@
-import { createBillingScenario, tapButton } from './billingScenario';
+import { closeSheet, goBack, pressButton } from '../e2e/steps/controls';
+import { createBillingScenario } from './billingScenario';
 import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
 
 // Each test files dozens of tickets through the API.
@@ -16,18 +17,18 @@ for (const { locale, suffix, options } of VARIANTS) {
 
     await expect(page.getByText(/^(By fleet|Por flota)$/)).toBeVisible();
     await captureScreen(page, `reports${suffix}`);
-    await tapButton(page, /Compare by|Comparar por/);
+    await pressButton(page, /Compare by|Comparar por/);
     await captureScreen(page, `reports-measure${suffix}`);
     await page.getByRole('radio', { name: /Wait time|Espera/ }).click();
     await page.getByText(/^(Fill dirt|Tierra de relleno)$/).scrollIntoViewIfNeeded();
     await captureScreen(page, `reports-wait${suffix}`);
 
-    await tapButton(page, /All trucks|Todos los camiones/);
+    await pressButton(page, /All trucks|Todos los camiones/);
     await captureScreen(page, `reports-trucks${suffix}`);
-    await tapButton(page, /(Truck|Camión) 214/);
+    await pressButton(page, /(Truck|Camión) 214/);
     await captureScreen(page, `reports-truck${suffix}`);
-    await tapButton(page, /^(Close|Cerrar)$/);
-    await tapButton(page, /^(Back|Atrás|Volver)$/);
+    await closeSheet(page);
+    await goBack(page);
 
     await page.getByRole('radio', { name: /^(Today|Hoy)$/ }).click();
     await expect(page.getByText(/No completed loads|Sin cargas completadas/)).toBeVisible();

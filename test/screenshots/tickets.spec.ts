@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
+import { pressButton } from '../e2e/steps/controls';
 import { createJob, getMinutesAgo, startShift, type Job } from '../support/scenario';
 import { fileTrackedTicket } from '../support/verifiedTickets';
-import { captureQueryStates, captureScreen, expect, SMALL_SPANISH_PHONE, test } from './capture';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureSheet,
+  SMALL_SPANISH_PHONE,
+  test,
+} from './capture';
 
 async function uploadPhoto({ driver }: Job, ticketId: string) {
   const body = new FormData();
@@ -28,18 +33,6 @@ async function createDayOfTickets(apiUrl: string, material = 'Crushed stone') {
     note: 'The scale slip says 16.2 tons.',
   });
   return { job, tickets, listPath: `/tickets?projectId=${job.project.id}` };
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
-  await pressButton(page, buttonName);
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, name);
-  await pressButton(page, /^(Close|Cerrar)$/);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 test('ticket list', async ({ apiUrl, openApp }) => {

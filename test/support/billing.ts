@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, getToday, toInstant } from '@/domain/dates';
 
-import { createRequest, TIME_ZONE, type Job } from './scenario';
+import { addMinutes, createRequest, TIME_ZONE, type Job } from './scenario';
 
 export interface LoadPlan {
   /** The wall-clock time of arrival at the load site. */
@@ -42,8 +42,6 @@ export async function haulLoads(job: Job, date: string, loads: LoadPlan[]) {
   for (const { arrival, waitMinutes = 10, haulMinutes = 30, ...cargo } of loads) {
     const id = randomUUID();
     const arrivedLoadAt = toInstant({ date, time: arrival }, TIME_ZONE);
-    const addMinutes = (count: number) =>
-      new Date(Date.parse(arrivedLoadAt) + count * 60_000).toISOString();
     await driver.post('/tickets', {
       id,
       assignmentId: assignment.id,
@@ -52,12 +50,12 @@ export async function haulLoads(job: Job, date: string, loads: LoadPlan[]) {
       unit: 't',
       ...cargo,
       arrivedLoadAt,
-      loadedAt: addMinutes(waitMinutes),
+      loadedAt: addMinutes(arrivedLoadAt, waitMinutes),
     });
     tickets.push(
       await driver.post(`/tickets/${id}/dump`, {
-        arrivedDumpAt: addMinutes(waitMinutes + haulMinutes),
-        dumpedAt: addMinutes(waitMinutes + haulMinutes + 4),
+        arrivedDumpAt: addMinutes(arrivedLoadAt, waitMinutes + haulMinutes),
+        dumpedAt: addMinutes(arrivedLoadAt, waitMinutes + haulMinutes + 4),
       }),
     );
   }

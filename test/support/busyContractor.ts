@@ -17,7 +17,7 @@ import {
 import { addTruckOnShift, sendLocationIssue, sendPings, sendStatus } from './trucks';
 import { fileTrackedTicket } from './verifiedTickets';
 
-export const SHORT_NAMES = {
+const SHORT_NAMES = {
   contractor: 'Example Civil',
   project: 'Route 9 Widening',
   fleet: 'Example Hauling',

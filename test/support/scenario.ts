@@ -15,8 +15,12 @@ export const DUMP_SITE = {
   radiusM: 150,
 };
 
+export function addMinutes(instant: string, minuteCount: number) {
+  return new Date(Date.parse(instant) + minuteCount * 60_000).toISOString();
+}
+
 export function getMinutesAgo(minuteCount: number) {
-  return new Date(Date.now() - minuteCount * 60_000).toISOString();
+  return addMinutes(new Date().toISOString(), -minuteCount);
 }
 
 export function createEmail() {
@@ -150,22 +154,20 @@ export function startShift({ driver, assignment }: Job, startedAt = getMinutesAg
 /** Files a load and its dump: a 10-minute wait, a 30-minute haul and a 5-minute dump. */
 export async function fileTicket({ driver, assignment }: Job, loadedAt = getMinutesAgo(60)) {
   const id = randomUUID();
-  const addMinutes = (count: number) =>
-    new Date(Date.parse(loadedAt) + count * 60_000).toISOString();
   await driver.post('/tickets', {
     id,
     assignmentId: assignment.id,
     material: 'Crushed stone',
     quantity: 18.1,
     unit: 't',
-    arrivedLoadAt: addMinutes(-10),
+    arrivedLoadAt: addMinutes(loadedAt, -10),
     loadedAt,
     loadLat: LOAD_SITE.lat,
     loadLng: LOAD_SITE.lng,
   });
   return driver.post(`/tickets/${id}/dump`, {
-    arrivedDumpAt: addMinutes(30),
-    dumpedAt: addMinutes(35),
+    arrivedDumpAt: addMinutes(loadedAt, 30),
+    dumpedAt: addMinutes(loadedAt, 35),
     dumpLat: DUMP_SITE.lat,
     dumpLng: DUMP_SITE.lng,
   });

@@ -1,10 +1,7 @@
 /** Puts trucks on the live map through the public API. */
-import { createTruck, getMinutesAgo, inviteColleague, startShift, type Job } from './scenario';
+import type { Coordinates } from '@/domain/coordinates';
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
+import { createTruck, getMinutesAgo, inviteColleague, startShift, type Job } from './scenario';
 
 /** Returns `job` with another driver and truck, on shift. */
 export async function addTruckOnShift(job: Job, number: string, driverName: string): Promise<Job> {
@@ -21,7 +18,7 @@ export async function addTruckOnShift(job: Job, number: string, driverName: stri
 }
 
 /** Sends one ping a minute, the last of them `minutesAgo`. */
-export function sendPings({ driver, assignment }: Job, positions: Position[], minutesAgo = 0) {
+export function sendPings({ driver, assignment }: Job, positions: Coordinates[], minutesAgo = 0) {
   const pings = positions.map(({ lat, lng }, index) => ({
     lat,
     lng,

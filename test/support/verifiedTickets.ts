@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DUMP_SITE, LOAD_SITE, type Job } from './scenario';
+import { addMinutes, DUMP_SITE, LOAD_SITE, type Job } from './scenario';
 
 const PING_INTERVAL_MIN = 0.5;
 const MINUTES = { arrivedLoad: -6, arrivedDump: 9, dumped: 14 };
@@ -21,12 +21,10 @@ export async function fileTrackedTicket(
   overrides: { load?: object; dump?: object } = {},
 ) {
   const id = randomUUID();
-  const addMinutes = (count: number) =>
-    new Date(Date.parse(loadedAt) + count * 60_000).toISOString();
   const pings = [];
   for (let minute = MINUTES.arrivedLoad; minute <= MINUTES.dumped; minute += PING_INTERVAL_MIN) {
     pings.push({
-      recordedAt: addMinutes(minute),
+      recordedAt: addMinutes(loadedAt, minute),
       accuracyM: 8,
       ...getPosition(minute / MINUTES.arrivedDump),
     });
@@ -38,15 +36,15 @@ export async function fileTrackedTicket(
     material: 'Crushed stone',
     quantity: 18.1,
     unit: 't',
-    arrivedLoadAt: addMinutes(MINUTES.arrivedLoad),
+    arrivedLoadAt: addMinutes(loadedAt, MINUTES.arrivedLoad),
     loadedAt,
     loadLat: LOAD_SITE.lat,
     loadLng: LOAD_SITE.lng,
     ...overrides.load,
   });
   return driver.post(`/tickets/${id}/dump`, {
-    arrivedDumpAt: addMinutes(MINUTES.arrivedDump),
-    dumpedAt: addMinutes(MINUTES.dumped),
+    arrivedDumpAt: addMinutes(loadedAt, MINUTES.arrivedDump),
+    dumpedAt: addMinutes(loadedAt, MINUTES.dumped),
     dumpLat: DUMP_SITE.lat,
     dumpLng: DUMP_SITE.lng,
     ...overrides.dump,

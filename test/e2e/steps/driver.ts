@@ -1,8 +1,9 @@
-import type { BrowserContextOptions, Page } from '@playwright/test';
+/** Drives the driver's screens and moves the preview's truck. */
+import { expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import type { Coordinates } from '@/domain/coordinates';
 
-import { expect } from './fixtures';
+import { pressButton } from './controls';
 
 /** Between the scenario's two sites, and outside both. */
 export const ROAD = { lat: 41.81, lng: -87.99 };
@@ -13,10 +14,6 @@ export function withTruckAt({ lat, lng }: Coordinates): BrowserContextOptions {
 
 export function moveTruck(page: Page, { lat, lng }: Coordinates) {
   return page.context().setGeolocation({ latitude: lat, longitude: lng });
-}
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
 }
 
 export function expectStatus(page: Page, name: string) {

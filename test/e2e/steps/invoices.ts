@@ -1,7 +1,5 @@
 /** Drives the invoice screens as a manager. */
-import type { Page } from '@playwright/test';
-
-import { expect } from './fixtures';
+import { expect, type Page } from '@playwright/test';
 
 /** From an invoice list, previews everything unbilled of the first project and fleet. */
 export async function openInvoicePreview(page: Page) {

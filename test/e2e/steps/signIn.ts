@@ -1,16 +1,12 @@
 /** Signs in, up and out through the screens. */
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { getSignInCode } from '../support/scenario';
-import { expect } from './fixtures';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
-}
+import { getSignInCode } from '../../support/scenario';
+import { pressButton } from './controls';
 
 export async function requestCode(page: Page, email: string) {
   await page.getByLabel('Work email').fill(email);
-  await getButton(page, 'Send code').click();
+  await pressButton(page, 'Send code');
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
 }
 
@@ -38,11 +34,11 @@ export async function signUpThroughScreens(page: Page, apiUrl: string, values: S
   if (values.companyName) {
     await page.getByRole('radio', { name: 'New company' }).click();
     await page.getByLabel('Company name').fill(values.companyName);
-    await getButton(page, 'Create company').click();
+    await pressButton(page, 'Create company');
   } else {
     await page.getByRole('radio', { name: 'Join by invite' }).click();
     if (values.inviteCode) await page.getByLabel('Invite code').fill(values.inviteCode);
-    await getButton(page, 'Join').click();
+    await pressButton(page, 'Join');
   }
   await expect(page.getByRole('heading', { name: 'Set up your account' })).toBeHidden();
 }
@@ -53,7 +49,7 @@ export async function openSettings(page: Page) {
 
 export async function signOutThroughScreens(page: Page) {
   await openSettings(page);
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByLabel('Work email')).toBeVisible();
 }
