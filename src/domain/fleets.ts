@@ -3,8 +3,8 @@ import * as z from 'zod/mini';
 import type { Schemas } from '@/services/api/client';
 
 import type { CalendarDate } from './dates';
-import { formatHundredths, parseHundredths } from './decimals';
-import { createTextSchema, emailSchema, nameSchema } from './fieldSchemas';
+import { formatHundredths } from './decimals';
+import { createHundredthsSchema, createTextSchema, emailSchema, nameSchema } from './fieldSchemas';
 
 export const TRUCK_TYPES = ['tandem', 'triaxle', 'semi_end', 'side_dump'] as const;
 export const RATE_BASES = ['per_load', 'per_ton', 'per_hour'] as const;
@@ -34,27 +34,19 @@ export function addRateStates<Rate extends { effectiveDate: CalendarDate }>(
   return rates.map((rate, index) => ({ ...rate, state: getState(rate, index) }) as const);
 }
 
-/** Parses a typed number into hundredths from 1 to `max`. */
-function createHundredthsSchema(max: number, message: string) {
-  return z.pipe(
-    z.pipe(z.string(), z.transform(parseHundredths)),
-    z.number(message).check(z.positive(message), z.lte(max, message)),
-  );
-}
-
 export const truckSchema = z.object({
   number: createTextSchema(MAX_TRUCK_LABEL_LENGTH),
   plate: createTextSchema(MAX_TRUCK_LABEL_LENGTH),
   type: z.enum(TRUCK_TYPES),
   capacityTons: z.pipe(
-    createHundredthsSchema(MAX_CAPACITY_HUNDREDTHS, 'fleets.truck.invalidCapacity'),
+    createHundredthsSchema('fleets.truck.invalidCapacity', MAX_CAPACITY_HUNDREDTHS),
     z.transform(formatHundredths),
   ),
 });
 
 export const rateSchema = z.object({
   basis: z.enum(RATE_BASES),
-  amountCents: createHundredthsSchema(MAX_RATE_CENTS, 'fleets.rate.invalidAmount'),
+  amountCents: createHundredthsSchema('fleets.rate.invalidAmount', MAX_RATE_CENTS),
   effectiveDate: z.nullable(z.string()),
 });
 

@@ -3,8 +3,7 @@ import * as z from 'zod/mini';
 import type { Schemas } from '@/services/api/client';
 
 import type { DateRange } from './dates';
-import { parseHundredths } from './decimals';
-import { createTextSchema, MAX_NAME_LENGTH } from './fieldSchemas';
+import { createHundredthsSchema, createTextSchema, MAX_NAME_LENGTH } from './fieldSchemas';
 
 export type InvoiceScope = Schemas['InvoiceScope'];
 export type Invoice = Schemas['InvoiceOut'];
@@ -70,16 +69,9 @@ export function groupByMaterial(tickets: VolumeTicket[]): MaterialGroup[] {
 
 /** Parses the tons of `cubicYards` into hundredths. A factor is the tons of one cubic yard. */
 export function createTonsSchema(cubicYards: number) {
+  const maxHundredths = Math.round(cubicYards * 100) * MAX_TONS_PER_YARD;
   return z.object({
-    tons: z.pipe(
-      z.pipe(z.string(), z.transform(parseHundredths)),
-      z
-        .number('invoices.tons.invalid')
-        .check(
-          z.positive('invoices.tons.invalid'),
-          z.maximum(Math.round(cubicYards * 100) * MAX_TONS_PER_YARD, 'invoices.tons.tooHeavy'),
-        ),
-    ),
+    tons: createHundredthsSchema('invoices.tons.invalid', maxHundredths, 'invoices.tons.tooHeavy'),
   });
 }
 

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
 import { toInstant, toWallClock, type CalendarDate } from './dates';
-import { formatHundredths, parseHundredths } from './decimals';
-import { nameSchema, noteSchema } from './fieldSchemas';
+import { formatHundredths } from './decimals';
+import { createHundredthsSchema, nameSchema, noteSchema } from './fieldSchemas';
 import type { Schemas } from '@/services/api/client';
 
 export const MAX_SCALE_TICKET_NUMBER_LENGTH = 40;
@@ -22,8 +22,8 @@ export const ticketFormSchema = z.object({
   assignmentId: z.string().check(z.minLength(1, 'common.field.required')),
   material: nameSchema,
   quantity: z.pipe(
-    z.string().check(z.refine((text) => !!parseHundredths(text), 'tickets.form.invalidQuantity')),
-    z.transform((text) => formatHundredths(parseHundredths(text) ?? 0)),
+    createHundredthsSchema('tickets.form.invalidQuantity'),
+    z.transform(formatHundredths),
   ),
   unit: z.enum(['t', 'yd3']),
   scaleTicketNumber: z.string().check(z.trim()),

@@ -1,3 +1,4 @@
+import { matchesSearch } from './search';
 import {
   DISPLAYED_STATUSES,
   getDisplayedStatus,
@@ -19,19 +20,16 @@ export function matchesFilter(truck: TruckStatus, filter: TruckFilter, now: numb
   return filter === 'all' || getDisplayedStatus(truck, now) === filter;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f#]/g, '')
-    .toLowerCase();
+function removeNumberSigns(text: string): string {
+  return text.replace(/#/g, '');
 }
 
 /** Every word of `search` must occur in the number, driver or fleet, ignoring case and accents. */
 export function searchTrucks(trucks: TruckStatus[], search: string): TruckStatus[] {
-  const words = normalizeText(search).split(/\s+/).filter(Boolean);
+  const words = removeNumberSigns(search).split(/\s+/).filter(Boolean);
   if (words.length === 0) return trucks;
   return trucks.filter(({ truckNumber, driverName, fleetName }) => {
-    const text = normalizeText([truckNumber, driverName, fleetName].join(' '));
-    return words.every((word) => text.includes(word));
+    const text = removeNumberSigns([truckNumber, driverName, fleetName].join(' '));
+    return words.every((word) => matchesSearch(word, text));
   });
 }

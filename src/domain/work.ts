@@ -9,7 +9,7 @@ export type DriverAssignment = Schemas['DriverAssignmentOut'];
 /** `number` is null until the server has reported it. */
 export type DriverTicket = Omit<Schemas['DriverTicketOut'], 'number'> & { number: number | null };
 
-export interface Shift {
+interface Shift {
   assignmentId: string;
   /** Epoch milliseconds. */
   startedAt: number;

@@ -14,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   return getLocales()[0].languageCode === 'es' ? 'es' : 'en';
 }
 

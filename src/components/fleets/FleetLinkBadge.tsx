@@ -5,11 +5,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/shared/Badge';
-import { useNow } from '@/hooks/useNow';
+import { useIsExpired } from '@/hooks/useIsExpired';
 import type { Schemas } from '@/services/api/client';
 import type { Appearance } from '@/theme/appearances';
 
-const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 const APPEARANCES = {
   active: { tone: 'success', icon: Check },
   invited: { tone: 'warning', icon: Hourglass },
@@ -19,7 +18,6 @@ const APPEARANCES = {
 
 export function FleetLinkBadge({ link }: { link: Schemas['FleetLinkOut'] }) {
   const { t } = useTranslation();
-  const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
-  const status = link.invite && Date.parse(link.invite.expiresAt) <= now ? 'expired' : link.status;
+  const status = useIsExpired(link.invite?.expiresAt) ? 'expired' : link.status;
   return <Badge label={t(`fleets.status.${status}`)} {...APPEARANCES[status]} />;
 }

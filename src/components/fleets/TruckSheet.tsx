@@ -9,7 +9,8 @@ import { Sheet } from '@/components/shared/Sheet';
 import { FormTextField } from '@/components/shared/TextField';
 import { TruckTypeField } from '@/components/shared/TruckTypeField';
 import { MAX_TRUCK_LABEL_LENGTH, truckSchema } from '@/domain/fleets';
-import { useApi, useServices } from '@/hooks/useRuntime';
+import { useClientId } from '@/hooks/useClientId';
+import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { describeError } from '@/i18n/describeError';
 import { getData, type Schemas } from '@/services/api/client';
@@ -26,7 +27,7 @@ interface TruckSheetProps {
 export function TruckSheet({ truck, onClose }: TruckSheetProps) {
   const { t } = useTranslation();
   const api = useApi();
-  const [newTruckId] = useState(useServices().createId);
+  const newTruckId = useClientId();
   const [isArchiving, setIsArchiving] = useState(false);
 
   const { control, handleSubmit, formState, setError } = useForm({

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
 import { Sheet } from '@/components/shared/Sheet';
 import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
+import { useIsExpired } from '@/hooks/useIsExpired';
 import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import type { Invite } from '@/hooks/useTeam';
@@ -19,15 +19,13 @@ import { getData } from '@/services/api/client';
 
 import { InviteCode } from './InviteCodeSheet';
 
-const EXPIRY_CHECK_INTERVAL_MS = 60_000;
-
 /** An unanswered invite, which opens a sheet to share, resend or revoke it. */
 export function PendingInviteRow({ invite }: { invite: Invite }) {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   const api = useApi();
   const [openSheet, setOpenSheet] = useState<'actions' | 'revoke' | null>(null);
-  const isExpired = Date.parse(invite.expiresAt) <= useNow(EXPIRY_CHECK_INTERVAL_MS);
+  const isExpired = useIsExpired(invite.expiresAt);
   const { email } = invite;
   const params = { path: { invite_id: invite.id } };
   const closeSheet = () => setOpenSheet(null);

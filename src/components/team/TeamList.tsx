@@ -10,6 +10,7 @@ import { SectionTitle } from '@/components/shared/Details';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { QueryView } from '@/components/shared/QueryView';
 import { SearchField } from '@/components/shared/TextField';
+import { matchesSearch } from '@/domain/search';
 import { useUser } from '@/hooks/useSession';
 import { usePendingInvites, useTeamMembers, type Member } from '@/hooks/useTeam';
 
@@ -24,9 +25,7 @@ function MemberSection({ members }: { members: Member[] }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
-  const matches = members.filter(({ name, email }) =>
-    `${name} ${email}`.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const matches = members.filter(({ name, email }) => matchesSearch(searchText, name, email));
 
   return (
     <>

@@ -15,7 +15,8 @@ import { Screen } from '@/components/shared/Screen';
 import { SelectField } from '@/components/shared/SelectField';
 import { FormTextField } from '@/components/shared/TextField';
 import { getDeviceTimeZone, getToday, type CalendarDate } from '@/domain/dates';
-import { useApi, useServices } from '@/hooks/useRuntime';
+import { useClientId } from '@/hooks/useClientId';
+import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { useTicketAssignments } from '@/hooks/useTickets';
 import { formatTicketNumber, joinDetails } from '@/i18n/formatter';
@@ -36,7 +37,7 @@ export function OfficeEntryScreen({ route }: StaticScreenProps<{ projectId?: str
   const api = useApi();
   const navigation = useNavigation();
   // One id for the form's lifetime, so that a retried save makes one ticket.
-  const [ticketId] = useState(useServices().createId);
+  const ticketId = useClientId();
   const [workDate, setWorkDate] = useState(() => getToday(getDeviceTimeZone()));
   const { form, showRefusal } = useTicketForm(getOfficeEntryDefaults(workDate));
 

@@ -17,7 +17,7 @@ export interface LocalNotification {
 }
 
 /** The names that Android shows in its notification settings. */
-export interface ChannelNames {
+interface ChannelNames {
   normal: string;
   urgent: string;
 }

@@ -8,8 +8,9 @@ import { Sheet } from '@/components/shared/Sheet';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/shared/TextField';
 import { MAX_NAME_LENGTH } from '@/domain/fieldSchemas';
 import { fleetInviteSchema } from '@/domain/fleets';
+import { useClientId } from '@/hooks/useClientId';
 import { useProjects } from '@/hooks/useProjects';
-import { useApi, useServices } from '@/hooks/useRuntime';
+import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { getData, type Schemas } from '@/services/api/client';
 
@@ -25,7 +26,7 @@ interface InviteFleetSheetProps {
 export function InviteFleetSheet({ projectId, onClose }: InviteFleetSheetProps) {
   const { t } = useTranslation();
   const api = useApi();
-  const [id] = useState(useServices().createId);
+  const id = useClientId();
   const [invitedLink, setInvitedLink] = useState<Schemas['FleetLinkOut']>();
   const [checkedIds, setCheckedIds] = useState(projectId ? [projectId] : undefined);
   const activeProjects = useProjects().data?.filter(({ status }) => status === 'active');

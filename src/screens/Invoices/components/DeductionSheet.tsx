@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +6,9 @@ import { Button } from '@/components/shared/Button';
 import { Sheet } from '@/components/shared/Sheet';
 import { FormTextField } from '@/components/shared/TextField';
 import { createDeductionSchema, type HourlyDay, type InvoiceScope } from '@/domain/invoices';
+import { useClientId } from '@/hooks/useClientId';
 import { useFormat } from '@/hooks/useFormat';
-import { useApi, useServices } from '@/hooks/useRuntime';
+import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { joinDetails } from '@/i18n/formatter';
 import { getData } from '@/services/api/client';
@@ -25,7 +25,7 @@ export function DeductionSheet({ scope, day, onClose }: DeductionSheetProps) {
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormat();
   const api = useApi();
-  const [id] = useState(useServices().createId);
+  const id = useClientId();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createDeductionSchema(deductibleMinutes)),
     defaultValues: { minutes: '', reason: '' },

@@ -6,8 +6,9 @@ import { toast } from 'sonner-native';
 import { Button } from '@/components/shared/Button';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 import { getConfirmation, getScope, type InvoicePreview } from '@/domain/invoices';
+import { useClientId } from '@/hooks/useClientId';
 import { useFormat } from '@/hooks/useFormat';
-import { useApi, useServices } from '@/hooks/useRuntime';
+import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { getData, type Schemas } from '@/services/api/client';
 import { isTransientError } from '@/services/api/errors';
@@ -18,7 +19,7 @@ export function PreviewActions({ preview }: { preview: InvoicePreview }) {
   const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const api = useApi();
-  const [newId] = useState(useServices().createId);
+  const newId = useClientId();
   // A copy, so that a refetch cannot change what the manager is confirming.
   const [previewToIssue, setPreviewToIssue] = useState<InvoicePreview | null>(null);
 

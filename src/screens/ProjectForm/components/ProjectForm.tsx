@@ -14,6 +14,7 @@ import { FormTextField } from '@/components/shared/TextField';
 import { getDeviceTimeZone, getToday } from '@/domain/dates';
 import { MAX_NAME_LENGTH } from '@/domain/fieldSchemas';
 import { projectSchema, type ProjectValues } from '@/domain/projects';
+import { useClientId } from '@/hooks/useClientId';
 import { useOpenProjectScreen } from '@/hooks/useProjectNavigation';
 import { useApi, useServices } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
@@ -46,7 +47,7 @@ export function ProjectForm({ project }: { project?: Schemas['ProjectOut'] }) {
   const navigation = useNavigation();
   const openProjectScreen = useOpenProjectScreen();
   const { createId } = useServices();
-  const [newProjectId] = useState(createId);
+  const newProjectId = useClientId();
   const [editedSite, setEditedSite] = useState<EditedSite | null>(null);
 
   const { control, handleSubmit, formState } = useForm<ProjectValues>({

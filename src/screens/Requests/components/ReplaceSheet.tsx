@@ -8,8 +8,9 @@ import { QueryView } from '@/components/shared/QueryView';
 import { SelectField } from '@/components/shared/SelectField';
 import { Sheet } from '@/components/shared/Sheet';
 import { listAssignableTrucks, type Assignment, type Candidates } from '@/domain/assignments';
+import { useClientId } from '@/hooks/useClientId';
 import { useAssignmentCandidates } from '@/hooks/useRequests';
-import { useApi, useServices } from '@/hooks/useRuntime';
+import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import { joinDetails } from '@/i18n/formatter';
 import { getData } from '@/services/api/client';
@@ -24,7 +25,7 @@ interface ReplaceSheetProps {
 function ReplaceForm({ assignment, onClose, ...props }: ReplaceSheetProps & Candidates) {
   const { t } = useTranslation();
   const api = useApi();
-  const [successorId] = useState(useServices().createId);
+  const successorId = useClientId();
   const [truckId, setTruckId] = useState(assignment.truckId);
   const [driverId, setDriverId] = useState(assignment.driverId);
   const bookings = props.bookings.filter(({ assignmentId }) => assignmentId !== assignment.id);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
@@ -17,7 +16,8 @@ import {
   type RequestValues,
   type TruckRequest,
 } from '@/domain/requests';
-import { useApi, useServices } from '@/hooks/useRuntime';
+import { useClientId } from '@/hooks/useClientId';
+import { useApi } from '@/hooks/useRuntime';
 import { useSave } from '@/hooks/useSave';
 import type { TranslationKey } from '@/i18n/i18n';
 import { getData, type Schemas } from '@/services/api/client';
@@ -38,7 +38,7 @@ export function RequestForm({ project, options, repeated }: RequestFormProps) {
   const { t } = useTranslation();
   const api = useApi();
   const navigation = useNavigation();
-  const [id] = useState(useServices().createId);
+  const id = useClientId();
   const choices = {
     today: getToday(project.timeZone),
     loadSiteIds: getValues(options.load),

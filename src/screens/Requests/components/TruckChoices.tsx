@@ -12,6 +12,7 @@ import {
   type DraftPairing,
 } from '@/domain/assignments';
 import { countMissingTrucks, type TruckRequest } from '@/domain/requests';
+import { matchesSearch } from '@/domain/search';
 
 import { useCandidateText } from '../useCandidateText';
 import { TruckChoice } from './TruckChoice';
@@ -35,9 +36,7 @@ export function TruckChoices({ request, trucks, pairings, onChange, ...props }: 
   const [isExpanded, setIsExpanded] = useState(false);
   const missingCount = countMissingTrucks(request);
 
-  const matches = trucks.filter(({ number }) =>
-    number.toLowerCase().includes(searchText.trim().toLowerCase()),
-  );
+  const matches = trucks.filter(({ number }) => matchesSearch(searchText, number));
   const offered = isExpanded ? matches : matches.slice(0, COLLAPSED_TRUCK_COUNT);
   const visibleTrucks = trucks.filter(
     (truck) => offered.includes(truck) || pairings.some(({ truckId }) => truckId === truck.id),
