@@ -59,7 +59,7 @@ TEXTS = {
         "voided_on": "Anulada el {date}: {reason}",
         "pay_to": "Pagar a",
         "bill_to": "Facturar a",
-        "project": "Obra",
+        "project": "Proyecto",
         "job_number": "Número de obra",
         "period": "Periodo",
         "issued": "Emitida",

@@ -60,7 +60,7 @@ def select_rows(scope: ReportScope) -> tuple[list[str], Select[*tuple[Any, ...]]
         ("Return (min)", "Regreso (min)", format_minutes(ticket.return_s)),
         ("Cycle (min)", "Ciclo (min)", format_minutes(ticket.cycle_s)),
         ("State", "Estado", case(TEXTS[locale]["states"], value=ticket.state)),
-        ("Flags", "Alertas", func.jsonb_array_length(ticket.flags)),
+        ("Flags", "Avisos", func.jsonb_array_length(ticket.flags)),
     ]
     headers = [english if locale == Locale.EN else spanish for english, spanish, _ in columns]
     query = (

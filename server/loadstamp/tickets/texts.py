@@ -119,7 +119,7 @@ SPANISH = {
             "No demuestra que el peso escrito sea correcto."
         ),
         "scan": "Escanea para comprobar",
-        "verified": "Verificada: pasó todos los controles",
+        "verified": "Verificada: pasó todas las comprobaciones",
         "dispute": "Nota de la disputa",
         "not_found_title": "No existe esta boleta",
         "not_found_body": "Escanea el código otra vez o revisa que el enlace esté completo.",
@@ -139,7 +139,7 @@ SPANISH = {
     "fields": {
         "id": "Boleta",
         "number": "Número de boleta",
-        "projectId": "Obra",
+        "projectId": "Proyecto",
         "contractor": "Contratista",
         "fleetCompanyId": "Flota",
         "truckId": "Camión",

@@ -25,7 +25,7 @@ export function ExpandableListCard<Item>(props: ExpandableListCardProps<Item>) {
       {items.length > rowCount && (
         <Button
           variant="plain"
-          label={t('fleets.list.showMore')}
+          label={t('common.showMore')}
           onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
         />
       )}

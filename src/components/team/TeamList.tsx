@@ -52,7 +52,7 @@ function MemberSection({ members }: { members: Member[] }) {
       {matches.length > rowCount && (
         <Button
           variant="secondary"
-          label={t('settings.team.showMore')}
+          label={t('common.showMore')}
           onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
         />
       )}

@@ -6,7 +6,6 @@ export const fleets = {
       'Invite a hauling company. Its dispatcher joins with a code and sends you trucks.',
     askManager: 'Fleets show up here when a manager adds them to your projects.',
     others: 'Your other fleets',
-    showMore: 'Show more',
     former: 'Former fleets',
     add: 'Add',
     onShift_one: '{{count, number}} on shift',

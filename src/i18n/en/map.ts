@@ -33,7 +33,5 @@ export const map = {
     load: '{{quantity}} of {{material}} to {{site}}',
     tickets: 'Tickets today',
     noTickets: 'No loads yet today.',
-    showMore: 'Show more',
   },
-  errors: {},
 };

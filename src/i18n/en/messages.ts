@@ -35,5 +35,4 @@ export const messages = {
     send: 'Send message',
     sendUrgent: 'Send urgent message',
   },
-  errors: {},
 };

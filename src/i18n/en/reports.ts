@@ -48,5 +48,4 @@ export const reports = {
     total: 'Truck-hours waiting',
     longest: 'Peak wait, {{hour}}',
   },
-  errors: {},
 };

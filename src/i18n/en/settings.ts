@@ -34,7 +34,6 @@ export const settings = {
     pending: 'Waiting to join',
     you: 'You',
     search: 'Search by name or email',
-    showMore: 'Show more',
     emptyTitle: 'It’s just you so far',
     emptyMessage: {
       contractor: 'Invite superintendents to run your job sites, or another manager.',

@@ -13,7 +13,6 @@ export const fleets: typeof english = {
       'Invita a una empresa de acarreo. Su despachador se une con un código y te envía camiones.',
     askManager: 'Las flotas aparecen aquí cuando un gerente las agrega a tus proyectos.',
     others: 'Tus otras flotas',
-    showMore: 'Ver más',
     former: 'Flotas anteriores',
     add: 'Agregar',
     onShift_one: '{{count, number}} en turno',

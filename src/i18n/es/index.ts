@@ -32,11 +32,8 @@ export const es = {
     ...projects.errors,
     ...fleets.errors,
     ...dispatch.errors,
-    ...map.errors,
     ...tickets.errors,
     ...driver.errors,
     ...invoices.errors,
-    ...reports.errors,
-    ...messages.errors,
   },
 };

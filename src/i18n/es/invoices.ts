@@ -22,13 +22,13 @@ export const invoices: typeof english = {
     showAll: 'Ver todas las facturas',
   },
   form: {
-    project: 'Obra',
+    project: 'Proyecto',
     fleet: 'Flota',
     period: 'Periodo',
     unbilled: 'Todo lo pendiente',
     preview: 'Ver vista previa',
-    noProjects: 'Primero crea una obra. Las facturas salen de sus boletas aprobadas.',
-    noFleets: 'Ninguna flota trabaja aún en esta obra. Invita una desde la pestaña Flotas.',
+    noProjects: 'Primero crea un proyecto. Las facturas salen de sus boletas aprobadas.',
+    noFleets: 'Ninguna flota trabaja aún en este proyecto. Invita una desde la pestaña Flotas.',
   },
   summary: {
     total: 'Total',

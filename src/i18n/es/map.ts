@@ -35,7 +35,5 @@ export const map: typeof english = {
     load: '{{quantity}} de {{material}} hacia {{site}}',
     tickets: 'Boletas de hoy',
     noTickets: 'Aún no hay cargas hoy.',
-    showMore: 'Ver más',
   },
-  errors: {},
 };

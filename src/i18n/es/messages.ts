@@ -39,5 +39,4 @@ export const messages: typeof english = {
     send: 'Enviar mensaje',
     sendUrgent: 'Enviar mensaje urgente',
   },
-  errors: {},
 };

@@ -15,7 +15,7 @@ export const reports: typeof english = {
   empty: {
     title: 'Sin cargas completadas',
     message: 'Ningún camión terminó una carga en estas fechas: {{dates}}. Prueba un periodo mayor.',
-    showAll: 'Ver toda la obra',
+    showAll: 'Ver todo el proyecto',
   },
   figure: {
     cycle: 'Ciclo medio',
@@ -50,5 +50,4 @@ export const reports: typeof english = {
     total: 'Horas-camión en espera',
     longest: 'Pico de espera, {{hour}}',
   },
-  errors: {},
 };

@@ -36,7 +36,6 @@ export const settings: typeof english = {
     pending: 'Invitaciones pendientes',
     you: 'Tú',
     search: 'Buscar por nombre o correo',
-    showMore: 'Mostrar más',
     emptyTitle: 'Por ahora solo estás tú',
     emptyMessage: {
       contractor: 'Invita a los superintendentes de tus obras o a otro gerente.',

@@ -167,7 +167,7 @@ export const tickets: typeof english = {
     disputed: 'Disputada',
     replied: 'La flota respondió',
     late_dump_noted: 'La descarga del conductor llegó después',
-    late_not_dumped_noted: 'El aviso de no descarga llegó después',
+    late_not_dumped_noted: 'El reporte de no descarga llegó después',
   },
   review: {
     approve: 'Aprobar',

@@ -67,7 +67,7 @@ export const TruckTickets = memo(function TruckTickets(props: TruckTicketsProps)
       {query.hasNextPage && (
         <Button
           variant="tinted"
-          label={t('map.sheet.showMore')}
+          label={t('common.showMore')}
           isLoading={query.isFetchingNextPage}
           onPress={() => void query.fetchNextPage()}
         />
