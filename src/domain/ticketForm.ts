@@ -3,9 +3,8 @@ import * as z from 'zod/mini';
 import { toInstant, toWallClock, type CalendarDate } from './dates';
 import { formatHundredths } from './decimals';
 import { createHundredthsSchema, nameSchema, noteSchema } from './fieldSchemas';
+import { MAX_SCALE_TICKET_NUMBER_LENGTH, UNITS } from './ticketRules';
 import type { Schemas } from '@/services/api/client';
-
-export const MAX_SCALE_TICKET_NUMBER_LENGTH = 40;
 
 const TIME_FIELDS = ['arrivedLoadAt', 'loadedAt', 'arrivedDumpAt', 'dumpedAt', 'closedAt'] as const;
 
@@ -25,7 +24,7 @@ export const ticketFormSchema = z.object({
     createHundredthsSchema('tickets.form.invalidQuantity'),
     z.transform(formatHundredths),
   ),
-  unit: z.enum(['t', 'yd3']),
+  unit: z.enum(UNITS),
   scaleTicketNumber: z.string().check(z.trim()),
   loadSiteId: z.optional(z.string()),
   dumpSiteId: z.optional(z.string()),

@@ -1,7 +1,10 @@
 import { parseHundredths } from './decimals';
 
-export type Unit = 't' | 'yd3';
+export const UNITS = ['t', 'yd3'] as const;
 
+export type Unit = (typeof UNITS)[number];
+
+export const MAX_SCALE_TICKET_NUMBER_LENGTH = 40;
 export const DECIMAL_KEY = '.';
 export const BACKSPACE_KEY = 'backspace';
 

@@ -7,7 +7,7 @@ import { createMutex } from '@/utils/mutex';
 
 import { createSessionStorage, type LateUpload, type User } from './sessionStorage';
 
-export { TOKEN_KEY, type LateUpload, type User } from './sessionStorage';
+export { TOKEN_KEY, type User } from './sessionStorage';
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';

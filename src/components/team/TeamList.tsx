@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/shared/AppText';
-import { Button } from '@/components/shared/Button';
 import { ListCard } from '@/components/shared/Card';
 import { SectionTitle } from '@/components/shared/Details';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { ExpandableListCard } from '@/components/shared/ExpandableListCard';
 import { QueryView } from '@/components/shared/QueryView';
 import { SearchField } from '@/components/shared/TextField';
 import { matchesSearch } from '@/domain/search';
@@ -19,12 +19,10 @@ import { MemberRow } from './MemberRow';
 import { PendingInviteRow } from './PendingInviteRow';
 
 const MIN_MEMBER_COUNT_FOR_SEARCH = 10;
-const ROWS_PER_PAGE = 30;
 
 function MemberSection({ members }: { members: Member[] }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
   const matches = members.filter(({ name, email }) => matchesSearch(searchText, name, email));
 
   return (
@@ -43,17 +41,9 @@ function MemberSection({ members }: { members: Member[] }) {
           {t('common.noMatches')}
         </AppText>
       ) : (
-        <ListCard>
-          {matches.slice(0, rowCount).map((member) => (
-            <MemberRow key={member.id} member={member} />
-          ))}
-        </ListCard>
-      )}
-      {matches.length > rowCount && (
-        <Button
-          variant="secondary"
-          label={t('common.showMore')}
-          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+        <ExpandableListCard
+          items={matches}
+          renderItem={(member) => <MemberRow key={member.id} member={member} />}
         />
       )}
     </>

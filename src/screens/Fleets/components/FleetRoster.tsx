@@ -2,10 +2,10 @@ import Headset from 'lucide-react-native/icons/headset';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 
-import { ExpandableListCard } from '@/components/fleets/ExpandableListCard';
 import { TruckRow } from '@/components/fleets/TruckRow';
 import { ListCard } from '@/components/shared/Card';
 import { SectionTitle } from '@/components/shared/Details';
+import { ExpandableListCard } from '@/components/shared/ExpandableListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import type { Schemas } from '@/services/api/client';
 

@@ -4,9 +4,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ExpandableListCard } from '@/components/fleets/ExpandableListCard';
 import { Card } from '@/components/shared/Card';
 import { SectionTitle, Stat } from '@/components/shared/Details';
+import { ExpandableListCard } from '@/components/shared/ExpandableListCard';
 import { Column, Divider, Row } from '@/components/shared/Layout';
 import { ListRow } from '@/components/shared/ListRow';
 import { useFormat } from '@/hooks/useFormat';

@@ -11,7 +11,12 @@ import type { ScreenHeaderProps } from '@/components/shared/ScreenHeader';
 import { Sheet } from '@/components/shared/Sheet';
 import { TextField } from '@/components/shared/TextField';
 import type { LoadInput } from '@/domain/ticketOperations';
-import { applyKeypadKey, BACKSPACE_KEY, findQuantityProblem } from '@/domain/ticketRules';
+import {
+  applyKeypadKey,
+  BACKSPACE_KEY,
+  findQuantityProblem,
+  MAX_SCALE_TICKET_NUMBER_LENGTH,
+} from '@/domain/ticketRules';
 import type { DriverAssignment } from '@/domain/work';
 import { useDriverAction } from '@/hooks/useDriver';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -20,8 +25,6 @@ import { useServices } from '@/hooks/useRuntime';
 import { Keypad } from './Keypad';
 import { MaterialPicker } from './MaterialPicker';
 import { QuantityCard } from './QuantityCard';
-
-const MAX_SCALE_TICKET_NUMBER_LENGTH = 40;
 
 interface LoadFormProps extends ScreenHeaderProps {
   assignment: DriverAssignment;

@@ -6,15 +6,13 @@ import { Card } from '@/components/shared/Card';
 import { Column } from '@/components/shared/Layout';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import type { LoadInput } from '@/domain/ticketOperations';
-import { findQuantityProblem, getMaxHundredths, type Unit } from '@/domain/ticketRules';
+import { findQuantityProblem, getMaxHundredths, UNITS, type Unit } from '@/domain/ticketRules';
 import type { DriverAssignment } from '@/domain/work';
 import { useFormat } from '@/hooks/useFormat';
 import { joinDetails } from '@/i18n/formatter';
 import { colors, spacing, tones } from '@/theme/theme';
 
 import { useIsShortWindow } from '../useIsShortWindow';
-
-const UNITS = ['t', 'yd3'] as const;
 
 interface QuantityCardProps {
   assignment: DriverAssignment;

@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExpandableListCard } from '@/components/fleets/ExpandableListCard';
 import { TruckRow } from '@/components/fleets/TruckRow';
 import { TruckSheet } from '@/components/fleets/TruckSheet';
 import { AppText } from '@/components/shared/AppText';
 import { SectionTitle } from '@/components/shared/Details';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { ExpandableListCard } from '@/components/shared/ExpandableListCard';
 import { QueryView } from '@/components/shared/QueryView';
 import { SearchField } from '@/components/shared/TextField';
 import { matchesSearch } from '@/domain/search';

@@ -6,9 +6,8 @@ import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { FormTextField } from '@/components/shared/TextField';
 
 import { MAX_SCALE_TICKET_NUMBER_LENGTH } from '@/domain/ticketForm';
+import { UNITS } from '@/domain/ticketRules';
 import type { TicketForm } from '../useTicketForm';
-
-const UNITS = ['t', 'yd3'] as const;
 
 export function LoadCard({ form: { control } }: { form: TicketForm }) {
   const { t } = useTranslation();

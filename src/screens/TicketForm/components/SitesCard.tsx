@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/shared/Card';
 import { SelectField } from '@/components/shared/SelectField';
+import { SITE_TYPES } from '@/domain/projects';
 import { useProject } from '@/hooks/useProjects';
 import type { TicketDetail } from '@/hooks/useTickets';
 
 import type { TicketForm } from '../useTicketForm';
-
-const SITE_TYPES = ['load', 'dump'] as const;
 
 export function SitesCard({ form, ticket }: { form: TicketForm; ticket: TicketDetail }) {
   const { t } = useTranslation();

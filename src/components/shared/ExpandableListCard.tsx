@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/shared/Button';
-import { ListCard } from '@/components/shared/Card';
+import { Button } from './Button';
+import { ListCard } from './Card';
 
 const ADDED_ROW_COUNT = 30;
 
