@@ -2,6 +2,7 @@ import type { Schemas } from '@/services/api/client';
 import type { DisplayedStatus } from '@/theme/appearances';
 
 import type { Coordinates } from './coordinates';
+import { HAUL_STATUSES } from './statusTransitions';
 
 export type TruckStatus = Schemas['TruckStatusOut'];
 type TruckSignal = Pick<TruckStatus, 'status' | 'updatedAt' | 'locationIssue'>;
@@ -11,10 +12,7 @@ export const NO_SIGNAL_AGE_MS = 5 * 60_000;
 export const LONG_WAIT_MINUTES = 20;
 
 export const DISPLAYED_STATUSES = [
-  'on_site',
-  'loaded',
-  'en_route',
-  'dumping',
+  ...HAUL_STATUSES,
   'no_signal',
 ] as const satisfies DisplayedStatus[];
 

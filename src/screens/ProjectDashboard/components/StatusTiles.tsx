@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { IconCircle } from '@/components/shared/IconCircle';
 import { Row } from '@/components/shared/Layout';
+import { HAUL_STATUSES } from '@/domain/statusTransitions';
 import { countByStatus } from '@/domain/truckStatus';
 import { useNow } from '@/hooks/useNow';
 import { LIVE_REFETCH_INTERVAL_MS } from '@/hooks/useRealtime';
@@ -13,8 +14,6 @@ import { useTruckStatuses } from '@/hooks/useTruckStatuses';
 import { MISSING_FIGURE } from '@/i18n/formatter';
 import { STATUS_APPEARANCES } from '@/theme/appearances';
 import { spacing } from '@/theme/theme';
-
-const STATUSES = ['on_site', 'loaded', 'en_route', 'dumping'] as const;
 
 /** The truck count of each status. A tile opens the map, filtered to its status. */
 export function StatusTiles({ projectId }: { projectId: string }) {
@@ -25,7 +24,7 @@ export function StatusTiles({ projectId }: { projectId: string }) {
 
   return (
     <Row align="stretch">
-      {STATUSES.map((status) => (
+      {HAUL_STATUSES.map((status) => (
         <Card
           key={status}
           style={styles.tile}

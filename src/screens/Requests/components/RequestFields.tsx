@@ -6,6 +6,7 @@ import { CheckList, SelectField, type Option } from '@/components/shared/SelectF
 import { FormTextField } from '@/components/shared/TextField';
 import { TimeField } from '@/components/shared/TimeField';
 import { TruckTypeField } from '@/components/shared/TruckTypeField';
+import { SITE_TYPES } from '@/domain/projects';
 import type { RequestValues } from '@/domain/requests';
 
 import { QuantityField } from './QuantityField';
@@ -70,7 +71,7 @@ export function RequestFields({ control, options, timeZone }: RequestFieldsProps
             />
           )}
         />
-        {(['load', 'dump'] as const).map((type) => (
+        {SITE_TYPES.map((type) => (
           <Controller
             key={type}
             control={control}

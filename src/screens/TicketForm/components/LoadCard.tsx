@@ -5,8 +5,7 @@ import { Card } from '@/components/shared/Card';
 import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { FormTextField } from '@/components/shared/TextField';
 
-import { MAX_SCALE_TICKET_NUMBER_LENGTH } from '@/domain/ticketForm';
-import { UNITS } from '@/domain/ticketRules';
+import { MAX_SCALE_TICKET_NUMBER_LENGTH, UNITS } from '@/domain/ticketRules';
 import type { TicketForm } from '../useTicketForm';
 
 export function LoadCard({ form: { control } }: { form: TicketForm }) {
