@@ -6,6 +6,10 @@ def get_now() -> datetime:
     return datetime.now(UTC)
 
 
+def get_local_date(instant: datetime, time_zone: str) -> date:
+    """Return the date of `instant` in the IANA zone `time_zone`."""
+    return instant.astimezone(ZoneInfo(time_zone)).date()
+
+
 def get_today(time_zone: str) -> date:
-    """Return the current date in the IANA zone `time_zone`."""
-    return get_now().astimezone(ZoneInfo(time_zone)).date()
+    return get_local_date(get_now(), time_zone)

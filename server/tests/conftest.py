@@ -57,6 +57,16 @@ async def job(factory):
 
 
 @pytest.fixture
+async def manager(job, sign_in):
+    return await sign_in(job.manager)
+
+
+@pytest.fixture
+async def dispatcher(job, sign_in):
+    return await sign_in(job.dispatcher)
+
+
+@pytest.fixture
 async def rival(factory, job):
     """A second fleet on the project of `job`."""
     return await factory.create_hauler(job.project, job.load_site, job.dump_site)

@@ -104,10 +104,10 @@ ANOMALIES = (
 )
 
 
-def plant_anomalies(loads: Sequence[Load]) -> set[Load]:
+def inject_anomalies(loads: Sequence[Load]) -> set[Load]:
     """Return the loads that may now be flagged. `loads` is ordered by date, truck and time."""
     pairs = [(load, previous) for previous, load in pairwise(loads) if load.shift is previous.shift]
     chosen_pairs = pairs[-LOADS_PER_ANOMALY // 2 :: -LOADS_PER_ANOMALY]
-    for pair, plant_anomaly in zip(chosen_pairs, cycle(ANOMALIES)):
-        plant_anomaly(*pair)
+    for pair, inject_anomaly in zip(chosen_pairs, cycle(ANOMALIES)):
+        inject_anomaly(*pair)
     return {load for pair in chosen_pairs for load in pair}

@@ -9,13 +9,14 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.sample.anomalies import plant_anomalies
+from dev.sample.anomalies import inject_anomalies
 from dev.sample.catalog import CONTRACTOR, DISPATCHERS, MANAGER, TIME_ZONE, Person
 from dev.sample.loads import Load
 from dev.sample.photos import draw_load_slip
 from dev.sample.requests import combine_project_time
 from dev.sample.timetable import ACCURACY_M
 from loadstamp.clock import get_today
+from loadstamp.files import write_durably
 from loadstamp.models.projects import Project
 from loadstamp.models.tickets import (
     TicketAction,
@@ -27,7 +28,6 @@ from loadstamp.models.tickets import (
 from loadstamp.models.tracking import Ping
 from loadstamp.settings import Settings
 from loadstamp.tickets.evidence import refresh_flags
-from loadstamp.tickets.photo_files import write_durably
 from loadstamp.tickets.records import RecordLabels, SignedRecord, build_facts, sign_record
 
 PHOTO_COUNT = 8
@@ -132,7 +132,7 @@ async def insert_tickets(db: AsyncSession, settings: Settings, loads: Sequence[L
     """Only the loads with an anomaly go through the checks, since the others raise no flag."""
     for load in sorted(loads, key=lambda load: load.ticket.loaded_at)[-PHOTO_COUNT:]:
         load.photo = draw_load_slip(load.ticket)
-    suspect_loads = plant_anomalies(loads)
+    suspect_loads = inject_anomalies(loads)
     await number_tickets(db, loads)
     for load in loads:
         store_photo(settings, load)

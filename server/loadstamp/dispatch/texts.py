@@ -4,6 +4,7 @@ from enum import Enum, auto
 
 from babel.dates import format_skeleton, format_time
 
+from loadstamp.formatting import get_regional_locale
 from loadstamp.models.accounts import Locale
 from loadstamp.models.dispatch import TruckRequest
 from loadstamp.models.fleets import TruckType
@@ -67,8 +68,8 @@ def compose_request_text(
     """`name` is the fleet name or truck number in the title; `reason` ends the body."""
     singular, plural = TRUCK_TYPE_NAMES[locale][request.truck_type]
     trucks = f"{request.quantity} {singular if request.quantity == 1 else plural}"
-    day = format_skeleton("MMMEd", request.date, locale=f"{locale}_US")
-    time = format_time(request.start_time, "short", locale=f"{locale}_US")
+    day = format_skeleton("MMMEd", request.date, locale=get_regional_locale(locale))
+    time = format_time(request.start_time, "short", locale=get_regional_locale(locale))
     return NotificationText(
         title=TITLES[locale][message].format(trucks=trucks, name=name),
         body=f"{project_name} · {day}, {time}\n{reason}".strip(),

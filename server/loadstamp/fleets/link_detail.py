@@ -14,13 +14,13 @@ from loadstamp.fleets.schemas import (
     TruckOut,
 )
 from loadstamp.fleets.trucks import TRUCK_SORT_KEY, select_current_trucks
+from loadstamp.load_totals import LOAD_TOTAL_COLUMNS, LoadTotalsOut
 from loadstamp.models.accounts import Role, User
 from loadstamp.models.dispatch import Assignment
 from loadstamp.models.fleets import FleetLink, FleetLinkStatus, Truck
 from loadstamp.models.projects import Project
 from loadstamp.models.tickets import Ticket
-from loadstamp.projects.activity import IS_ACTIVE_ASSIGNMENT, IS_COMPLETED_LOAD, LOAD_TOTAL_COLUMNS
-from loadstamp.projects.schemas import LoadTotalsOut
+from loadstamp.projects.activity import IS_ACTIVE_ASSIGNMENT, IS_COMPLETED_LOAD
 
 
 async def list_dispatchers(db: AsyncSession, link: FleetLink) -> list[FleetContactOut]:

@@ -125,7 +125,8 @@ async def describe_links(
         [project] if project else list(await db.scalars(select_visible_projects(user)))
     )
     assignments = select_visible_assignments(user).where(
-        IS_ACTIVE_ASSIGNMENT, Assignment.project_id.in_([each.id for each in counted_projects])
+        IS_ACTIVE_ASSIGNMENT,
+        Assignment.project_id.in_([counted.id for counted in counted_projects]),
     )
     loads = select_visible_tickets(user).where(
         IS_COMPLETED_LOAD, is_ticket_of_today(counted_projects)

@@ -4,9 +4,9 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints
 
+from loadstamp.load_totals import LoadTotalsOut
 from loadstamp.models.fleets import FleetLinkStatus, RateBasis, TruckType
 from loadstamp.models.projects import ProjectStatus
-from loadstamp.projects.schemas import LoadTotalsOut
 from loadstamp.schemas import WITHOUT_NUL, CalendarDate, Email, FixedDecimal, Name, Quantity, Schema
 
 MAX_CAPACITY_TONS = 400

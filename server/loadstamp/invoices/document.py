@@ -4,8 +4,8 @@ from datetime import datetime
 from decimal import Decimal
 from functools import cache
 from typing import NamedTuple
-from zoneinfo import ZoneInfo
 
+from loadstamp.clock import get_local_date
 from loadstamp.formatting import (
     format_calendar_date,
     format_date_range,
@@ -123,9 +123,7 @@ def render_invoice_html(invoice: InvoiceOut, lines: list[DocumentLine], locale: 
     format_cents = cache(lambda cents: format_money(cents, invoice.currency, locale))
 
     def format_instant(instant: datetime | None) -> str | None:
-        return (
-            format_date(instant.astimezone(ZoneInfo(invoice.time_zone)).date()) if instant else None
-        )
+        return format_date(get_local_date(instant, invoice.time_zone)) if instant else None
 
     lines_by_price: dict[Price, list[InvoiceLineOut]] = {}
     for line, _ in lines:

@@ -6,6 +6,7 @@ from pathlib import Path
 from uuid import UUID
 
 from loadstamp.context import AppContext
+from loadstamp.files import write_durably
 from loadstamp.invoices.document import DocumentLine, render_invoice_html
 from loadstamp.invoices.queries import fetch_invoice, select_lines
 from loadstamp.invoices.schemas import InvoiceLineOut
@@ -13,7 +14,6 @@ from loadstamp.models.invoices import Invoice, InvoiceLine, InvoiceState
 from loadstamp.models.tickets import Ticket
 from loadstamp.settings import Settings
 from loadstamp.tickets.links import get_verification_url
-from loadstamp.tickets.photo_files import write_durably
 
 logger = logging.getLogger(__name__)
 

@@ -43,7 +43,7 @@ async def get_visible_invoice(db: Database, user: InvoiceReader, invoice_id: UUI
 VisibleInvoice = Annotated[Invoice, Depends(get_visible_invoice)]
 
 
-async def fetch_detail_and_release(db: Database, invoice_id: UUID) -> InvoiceDetailOut:
+async def fetch_detail_and_close_session(db: Database, invoice_id: UUID) -> InvoiceDetailOut:
     """Close the session early, because it otherwise stays open during background tasks."""
     async with db:
         return await queries.fetch_invoice_detail(db, invoice_id)
@@ -86,7 +86,7 @@ async def create_invoice(
     invoice_id, was_issued = await service.create_invoice(context, db, manager, body)
     if was_issued:
         tasks.add_task(try_render_invoice_pdf, context, invoice_id)
-    return await fetch_detail_and_release(db, invoice_id)
+    return await fetch_detail_and_close_session(db, invoice_id)
 
 
 @router.get("/invoices/{invoice_id}")
@@ -110,7 +110,7 @@ async def issue_invoice(
 ) -> InvoiceDetailOut:
     if await service.issue_invoice(context, db, manager, invoice_id, body):
         tasks.add_task(try_render_invoice_pdf, context, invoice_id)
-    return await fetch_detail_and_release(db, invoice_id)
+    return await fetch_detail_and_close_session(db, invoice_id)
 
 
 @router.post("/invoices/{invoice_id}/mark-paid")
@@ -140,7 +140,7 @@ async def void_invoice(
 ) -> InvoiceDetailOut:
     if await service.void_invoice(context, db, manager, invoice_id, body.reason):
         tasks.add_task(try_render_invoice_pdf, context, invoice_id)
-    return await fetch_detail_and_release(db, invoice_id)
+    return await fetch_detail_and_close_session(db, invoice_id)
 
 
 @router.get("/invoices/{invoice_id}/pdf-status")

@@ -13,19 +13,10 @@ from loadstamp.clock import get_today
 from loadstamp.models.dispatch import Assignment, AssignmentState
 from loadstamp.models.fleets import FleetLink, FleetLinkProject
 from loadstamp.models.projects import Project
-from loadstamp.models.tickets import Ticket, Unit
+from loadstamp.models.tickets import Ticket
 
 IS_COMPLETED_LOAD = Ticket.dumped_at.is_not(None)
 IS_ACTIVE_ASSIGNMENT = Assignment.state == AssignmentState.ACTIVE
-
-# Labelled as the fields of LoadTotalsOut.
-LOAD_TOTAL_COLUMNS = (
-    func.count().label("load_count"),
-    func.coalesce(func.sum(Ticket.quantity).filter(Ticket.unit == Unit.TONS), 0).label("tons"),
-    func.coalesce(func.sum(Ticket.quantity).filter(Ticket.unit == Unit.CUBIC_YARDS), 0).label(
-        "cubic_yards"
-    ),
-)
 
 
 def is_ticket_of_today(projects: Iterable[Project]) -> ColumnElement[bool]:

@@ -10,6 +10,7 @@ from loadstamp.clock import get_today
 from loadstamp.dispatch.fill import count_assigned_trucks
 from loadstamp.dispatch.request_queries import build_view_filter, select_requests
 from loadstamp.dispatch.schemas import RequestView
+from loadstamp.load_totals import LOAD_TOTAL_COLUMNS, LoadTotalsOut
 from loadstamp.models.accounts import Company, User
 from loadstamp.models.dispatch import Assignment, TruckRequest
 from loadstamp.models.fleets import FleetLink, FleetLinkStatus, Rate
@@ -18,7 +19,6 @@ from loadstamp.models.tickets import Ticket, TicketState
 from loadstamp.projects.activity import (
     IS_ACTIVE_ASSIGNMENT,
     IS_COMPLETED_LOAD,
-    LOAD_TOTAL_COLUMNS,
     count_rows_by,
     is_listed_link,
     is_ticket_of_today,
@@ -28,7 +28,6 @@ from loadstamp.projects.schemas import (
     DashboardOut,
     FleetActivityOut,
     HourlyLoadsOut,
-    LoadTotalsOut,
     OpenRequestOut,
     ReviewCountsOut,
     SetupProgressOut,

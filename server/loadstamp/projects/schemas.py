@@ -5,10 +5,11 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
+from loadstamp.load_totals import LoadTotalsOut
 from loadstamp.models.fleets import TruckType
 from loadstamp.models.projects import ProjectStatus, SiteType
 from loadstamp.models.tracking import HaulStatus, LocationIssue
-from loadstamp.schemas import CalendarDate, FixedDecimal, Latitude, Longitude, Name, Schema
+from loadstamp.schemas import CalendarDate, Latitude, Longitude, Name, Schema
 
 MAX_SITE_COUNT = 50
 MAX_MEMBER_COUNT = 200
@@ -91,12 +92,6 @@ class ProjectSummaryOut(ProjectOut):
     active_trucks: list[ActiveTruckOut]
     today_load_count: int
     pending_ticket_count: int
-
-
-class LoadTotalsOut(Schema):
-    load_count: int
-    tons: FixedDecimal
-    cubic_yards: FixedDecimal
 
 
 class HourlyLoadsOut(LoadTotalsOut):

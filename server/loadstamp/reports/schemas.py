@@ -1,15 +1,10 @@
 from uuid import UUID
 
-from loadstamp.schemas import FixedDecimal, Schema
+from loadstamp.load_totals import LoadTotalsOut
+from loadstamp.schemas import Schema
 
 
-class HaulTotalsOut(Schema):
-    load_count: int
-    tons: FixedDecimal
-    cubic_yards: FixedDecimal
-
-
-class HaulFiguresOut(HaulTotalsOut):
+class HaulFiguresOut(LoadTotalsOut):
     """A figure is null when no ticket provides it."""
 
     average_wait_seconds: float | None
@@ -32,7 +27,7 @@ class TruckFiguresOut(FleetFiguresOut):
     truck_number: str
 
 
-class MaterialTotalsOut(HaulTotalsOut):
+class MaterialTotalsOut(LoadTotalsOut):
     material: str
 
 

@@ -109,7 +109,7 @@ async def set_dump(
     await set_dump_site(db, ticket, body.dump_site_id or ticket.dump_site_id)
 
 
-def note_late_report(
+def record_late_report(
     db: AsyncSession, ticket: Ticket, action: TicketAction, driver: User, **values: object
 ) -> None:
     """Keep the reported `values`, by fact name, in the history and leave the ticket's own."""
@@ -142,7 +142,7 @@ async def file_dump(
         await revise_ticket(db, context.settings, ticket, before, TicketAction.DUMPED, driver)
     else:
         times = {"arrivedDumpAt": body.arrived_dump_at, "dumpedAt": body.dumped_at}
-        note_late_report(db, ticket, TicketAction.LATE_DUMP_NOTED, driver, **times)
+        record_late_report(db, ticket, TicketAction.LATE_DUMP_NOTED, driver, **times)
 
     assignment = await db.get_one(Assignment, ticket.assignment_id)
     await record_status(
@@ -170,7 +170,7 @@ async def file_not_dumped(
         await submit_ticket(db, context.settings, ticket, TicketAction.NOT_DUMPED, driver)
     else:
         values = {"notDumpedReason": body.reason, "closedAt": body.closed_at}
-        note_late_report(db, ticket, TicketAction.LATE_NOT_DUMPED_NOTED, driver, **values)
+        record_late_report(db, ticket, TicketAction.LATE_NOT_DUMPED_NOTED, driver, **values)
 
     assignment = await db.get_one(Assignment, ticket.assignment_id)
     await record_status(db, assignment, HaulStatus.EN_ROUTE, body.closed_at)

@@ -1,12 +1,11 @@
 """Tickets that the office enters for a driver whose phone could not."""
 
-from zoneinfo import ZoneInfo
-
 from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from loadstamp.authorization import get_visible, select_visible_assignments
+from loadstamp.clock import get_local_date
 from loadstamp.context import AppContext
 from loadstamp.errors import InvalidInputError
 from loadstamp.models.accounts import Company, User
@@ -66,7 +65,7 @@ async def validate_work_date(
 ) -> None:
     """Accept a load on the work date, or on the next day, into which a night shift runs."""
     project = await db.get_one(Project, assignment.project_id)
-    load_date = body.loaded_at.astimezone(ZoneInfo(project.time_zone)).date()
+    load_date = get_local_date(body.loaded_at, project.time_zone)
     if (load_date - assignment.date).days not in (0, 1):
         message = f"loadedAt is on {load_date}, but the assignment's date is {assignment.date}."
         raise InvalidInputError("outside_work_date", message)

@@ -9,12 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from loadstamp.authorization import get_visible
 from loadstamp.context import AppContext
 from loadstamp.errors import ConflictError, InvalidInputError
+from loadstamp.files import write_durably
 from loadstamp.models.accounts import User
 from loadstamp.models.tickets import Ticket, TicketAction
 from loadstamp.settings import Settings
 from loadstamp.tickets.hauling import select_driven_tickets
 from loadstamp.tickets.lifecycle import commit_tickets, revise_ticket
-from loadstamp.tickets.photo_files import encode_clean_jpeg, write_durably
+from loadstamp.tickets.photo_encoding import encode_clean_jpeg
 from loadstamp.tickets.records import build_facts
 
 MEGABYTE = 1024 * 1024

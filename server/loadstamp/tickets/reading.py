@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from loadstamp.load_totals import LOAD_TOTAL_COLUMNS
 from loadstamp.models.accounts import Company, User
 from loadstamp.models.dispatch import Assignment
 from loadstamp.models.fleets import Truck
@@ -79,15 +80,9 @@ async def fetch_counts(db: AsyncSession, tickets: Select[Ticket]) -> TicketCount
 async def fetch_day_totals(
     db: AsyncSession, tickets: Select[Ticket], page: PageRequest
 ) -> Page[TicketDayTotalsOut]:
-    total_quantity = func.sum(Ticket.quantity)
-    query = tickets.with_only_columns(
-        Ticket.work_date,
-        func.count().label("load_count"),
-        func.coalesce(total_quantity.filter(Ticket.unit == Unit.TONS), 0).label("tons"),
-        func.coalesce(total_quantity.filter(Ticket.unit == Unit.CUBIC_YARDS), 0).label(
-            "cubic_yards"
-        ),
-    ).group_by(Ticket.work_date)
+    query = tickets.with_only_columns(Ticket.work_date, *LOAD_TOTAL_COLUMNS).group_by(
+        Ticket.work_date
+    )
     rows, cursor = await fetch_page(db, query, page, [Ticket.work_date])
     return Page(items=[TicketDayTotalsOut.model_validate(row) for row in rows], next_cursor=cursor)
 

@@ -20,7 +20,7 @@ from loadstamp.users.service import lock_company
 ADMINISTRATOR_ROLES = (Role.MANAGER, Role.DISPATCHER)
 
 
-async def release_user(db: AsyncSession, user_id: UUID) -> list[Assignment]:
+async def detach_user(db: AsyncSession, user_id: UUID) -> list[Assignment]:
     """Take the user off projects, pushes and assignments. Returns the cancelled assignments."""
     await db.execute(delete(ProjectMember).where(ProjectMember.user_id == user_id))
     await db.execute(delete(DeviceToken).where(DeviceToken.user_id == user_id))
@@ -40,7 +40,7 @@ async def remove_member(context: AppContext, db: AsyncSession, actor: User, user
     if not await db.scalar(select(other_administrators.exists())):
         raise ConflictError("last_administrator", f"User {user_id} is the last {member.role}.")
     member.removed_at = get_now()
-    assignments = await release_user(db, member.id)
+    assignments = await detach_user(db, member.id)
     await db.commit()
     await announce_withdrawal(context, assignments)
 
@@ -75,6 +75,6 @@ async def request_deletion(
     if successor_id is not None:
         await promote_successor(db, user, successor_id)
     await flag_for_deletion(db, user.auth_id)
-    assignments = await release_user(db, user.id)
+    assignments = await detach_user(db, user.id)
     await db.commit()
     await announce_withdrawal(context, assignments)

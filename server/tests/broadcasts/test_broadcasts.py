@@ -10,11 +10,6 @@ from loadstamp.models.dispatch import AssignmentState, EndReason
 
 
 @pytest.fixture
-async def manager(job, sign_in):
-    return await sign_in(job.manager)
-
-
-@pytest.fixture
 def send(job, manager):
     async def send(**values):
         body = {"projectId": str(job.project.id), "text": "Use the north gate", "urgent": False}

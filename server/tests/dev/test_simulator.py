@@ -26,10 +26,10 @@ def clock():
 async def truck(context, clock, monkeypatch):
     """A truck whose every pause moves the clock a minute ahead."""
 
-    async def skip_ahead(_delay_s):
+    async def advance_clock(_delay_s):
         clock.shift(60)
 
-    monkeypatch.setattr(simulator, "sleep", skip_ahead)
+    monkeypatch.setattr(simulator, "sleep", advance_clock)
     async with context.open_session() as db:
         await insert_directory(db, context.settings)
         await db.commit()

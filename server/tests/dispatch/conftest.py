@@ -4,16 +4,6 @@ from loadstamp.models.accounts import Role
 
 
 @pytest.fixture
-async def manager(job, sign_in):
-    return await sign_in(job.manager)
-
-
-@pytest.fixture
-async def dispatcher(job, sign_in):
-    return await sign_in(job.dispatcher)
-
-
-@pytest.fixture
 def create_request(factory, job):
     """Return a function that inserts a request for three trucks, by default to the job's fleet."""
 

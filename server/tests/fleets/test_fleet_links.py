@@ -11,11 +11,6 @@ EMAIL = {"dispatcherEmail": "dana@example.com"}
 
 
 @pytest.fixture
-async def manager(job, sign_in):
-    return await sign_in(job.manager)
-
-
-@pytest.fixture
 def link_path(job):
     return f"/fleet-links/{job.fleet_link.id}"
 
@@ -62,15 +57,17 @@ async def test_project_of_another_contractor_cannot_be_linked(factory, manager, 
 
 async def test_superintendent_does_not_receive_the_code(job, sign_in, manager, invite_body):
     link = (await manager.post("/fleet-links", json=invite_body)).json()
-    seen = (await (await sign_in(job.superintendent)).get(f"/fleet-links/{link['id']}")).json()
-    assert (seen["inviteCode"], seen["invite"]) == (None, None)
+    visible_link = (
+        await (await sign_in(job.superintendent)).get(f"/fleet-links/{link['id']}")
+    ).json()
+    assert (visible_link["inviteCode"], visible_link["invite"]) == (None, None)
 
 
 async def test_inviting_again_revokes_the_earlier_code(factory, manager, invite_body):
     link = (await manager.post("/fleet-links", json=invite_body)).json()
-    again = (await manager.post(f"/fleet-links/{link['id']}/invite", json=EMAIL)).json()
+    reinvited_link = (await manager.post(f"/fleet-links/{link['id']}/invite", json=EMAIL)).json()
     (pending,) = await factory.list_rows(select(Invite).filter_by(revoked_at=None))
-    assert pending.code == again["inviteCode"] != link["inviteCode"]
+    assert pending.code == reinvited_link["inviteCode"] != link["inviteCode"]
     assert (await manager.get(f"/fleet-links/{link['id']}")).json()["status"] == "invited"
 
 

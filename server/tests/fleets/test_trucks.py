@@ -9,11 +9,6 @@ from loadstamp.models.fleets import TruckVersion
 BODY = {"number": "T9", "plate": "HL 9", "type": "tandem", "capacityTons": 16.4}
 
 
-@pytest.fixture
-async def dispatcher(job, sign_in):
-    return await sign_in(job.dispatcher)
-
-
 async def list_numbers(client):
     return [truck["number"] for truck in (await client.get("/trucks")).json()["items"]]
 

@@ -19,11 +19,6 @@ BODY = {
 }
 
 
-@pytest.fixture
-async def manager(job, sign_in):
-    return await sign_in(job.manager)
-
-
 async def update_project(client, project, **changes):
     stored = (await client.get(f"/projects/{project.id}")).json()
     return await client.put(f"/projects/{project.id}", json=stored | changes)
@@ -72,8 +67,8 @@ async def test_superintendent_cannot_edit_a_project(job, sign_in):
 
 @pytest.mark.parametrize("suffix", ["", "/dashboard"])
 async def test_superintendent_is_denied_a_project_of_others(factory, job, sign_in, suffix):
-    outsider = await sign_in(await factory.create_user(job.contractor, Role.SUPERINTENDENT))
-    assert (await outsider.get(f"/projects/{job.project.id}{suffix}")).status_code == 403
+    non_member = await sign_in(await factory.create_user(job.contractor, Role.SUPERINTENDENT))
+    assert (await non_member.get(f"/projects/{job.project.id}{suffix}")).status_code == 403
 
 
 async def test_member_ids_replace_the_superintendents(factory, job, manager, sign_in):
@@ -85,8 +80,10 @@ async def test_member_ids_replace_the_superintendents(factory, job, manager, sig
 
 
 async def test_superintendent_of_another_company_cannot_be_a_member(factory, job, manager):
-    stranger = await factory.create_user(await factory.create_company(), Role.SUPERINTENDENT)
-    reply = await update_project(manager, job.project, memberIds=[str(stranger.id)])
+    other_company_user = await factory.create_user(
+        await factory.create_company(), Role.SUPERINTENDENT
+    )
+    reply = await update_project(manager, job.project, memberIds=[str(other_company_user.id)])
     assert reply.json()["code"] == "not_superintendent"
 
 

@@ -7,9 +7,8 @@ async def phone(sign_in, job):
 
 
 @pytest.fixture
-async def list_statuses(sign_in, job):
+def list_statuses(manager, job):
     """Return a function that reads the manager's map."""
-    manager = await sign_in(job.manager)
 
     async def list_statuses():
         return (await manager.get(f"/projects/{job.project.id}/truck-statuses")).json()["items"]

@@ -60,11 +60,6 @@ async def issue_invoice(manager, job):
 
 
 @pytest.fixture
-async def manager(job, sign_in):
-    return await sign_in(job.manager)
-
-
-@pytest.fixture
 async def history(job, manager, factory, sign_in, visitor):
     """A driver who joined by invite, hauled two loads, and then requested deletion."""
     dispatcher = await sign_in(job.dispatcher)

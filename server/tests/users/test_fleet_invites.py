@@ -20,11 +20,6 @@ async def other_job(factory):
     return await factory.create_job()
 
 
-@pytest.fixture
-async def dispatcher(job, sign_in):
-    return await sign_in(job.dispatcher)
-
-
 def redeem_invite(client, invite):
     return client.post("/invites/redeem", json={"inviteCode": invite["inviteCode"]})
 

@@ -7,11 +7,6 @@ from tests.sign_in import NEW_EMAIL, get_refusal, travel_forward
 
 
 @pytest.fixture
-async def dispatcher(job, sign_in):
-    return await sign_in(job.dispatcher)
-
-
-@pytest.fixture
 async def invite(dispatcher):
     return (await post_invite(dispatcher)).json()
 

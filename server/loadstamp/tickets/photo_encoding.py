@@ -1,9 +1,6 @@
-"""Decodes and stores photos. These functions block, so callers run them in a thread."""
+"""Re-encodes uploaded photos. This blocks, so callers run it in a thread."""
 
-import os
 from io import BytesIO
-from pathlib import Path
-from tempfile import NamedTemporaryFile
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -35,23 +32,3 @@ def encode_clean_jpeg(upload: BinaryIO) -> bytes:
     output = BytesIO()
     clean_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
-
-
-def sync_directory(directory: Path) -> None:
-    descriptor = os.open(directory, os.O_RDONLY)
-    try:
-        os.fsync(descriptor)
-    finally:
-        os.close(descriptor)
-
-
-def write_durably(path: Path, content: bytes) -> None:
-    """Write `path` so that a crash leaves either no file or the whole file."""
-    path.parent.mkdir(parents=True, exist_ok=True)
-    with NamedTemporaryFile(dir=path.parent, delete=False) as file:
-        file.write(content)
-        file.flush()
-        os.fsync(file.fileno())
-    os.replace(file.name, path)
-    sync_directory(path.parent)
-    sync_directory(path.parent.parent)
