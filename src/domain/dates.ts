@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -12,13 +11,39 @@ export interface DateRange {
 }
 
 const DATE_PATTERN = 'yyyy-MM-dd';
+const DAY_MS = 86_400_000;
+// Matches "9/7/2026, 7:25 PM", and "9/7/2026, 19:25" from a phone that is set to 24 hours.
+const CLOCK_PATTERN = /(\d+)\/(\d+)\/(\d+)\D+(\d+):(\d+)\s*([AP])?/i;
+
+// Constructing an Intl format is slow on Hermes.
+const clockFormats = new Map<string, Intl.DateTimeFormat>();
+
+function createClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const dateFields = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
+  const timeFields = { hour: 'numeric', minute: '2-digit' } as const;
+  return new Intl.DateTimeFormat('en-US', { ...dateFields, ...timeFields, timeZone });
+}
+
+/**
+ * Returns the minute that a clock in `timeZone` shows, as the UTC timestamp with the same fields.
+ * It reads numeric fields only: Hermes does not format the `longOffset` zone name reliably.
+ */
+function getClockTimestamp(instant: Date | string | number, timeZone: string): number {
+  const format = clockFormats.get(timeZone) ?? createClockFormat(timeZone);
+  clockFormats.set(timeZone, format);
+  const fields = CLOCK_PATTERN.exec(format.format(new Date(instant)))?.slice(1) ?? [];
+  const [month = NaN, day, year = NaN, shownHour = NaN, minute] = fields.map(Number);
+  const period = fields[5]?.toUpperCase();
+  const hour = period ? (shownHour % 12) + (period === 'P' ? 12 : 0) : shownHour % 24;
+  return Date.UTC(year, month - 1, day, hour, minute);
+}
 
 export function getDeviceTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 export function getCalendarDate(instant: Date | string | number, timeZone: string): CalendarDate {
-  return lightFormat(tz(timeZone)(instant), DATE_PATTERN);
+  return toWallClock(instant, timeZone).date;
 }
 
 export function getToday(timeZone: string): CalendarDate {
@@ -35,12 +60,22 @@ export interface WallClock {
   time: string;
 }
 
-export function toWallClock(instant: string, timeZone: string): WallClock {
-  const time = lightFormat(tz(timeZone)(instant), 'HH:mm');
-  return { date: getCalendarDate(instant, timeZone), time };
+export function toWallClock(instant: Date | string | number, timeZone: string): WallClock {
+  const clockText = new Date(getClockTimestamp(instant, timeZone)).toISOString();
+  return { date: clockText.slice(0, 10), time: clockText.slice(11, 16) };
 }
 
-/** Returns the ISO 8601 instant in UTC. */
+/**
+ * Returns the ISO 8601 instant in UTC. A time that a clock change repeats or skips is read with
+ * the offset from before the change.
+ */
 export function toInstant({ date, time }: WallClock, timeZone: string): string {
-  return new Date(parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime()).toISOString();
+  const clockTimestamp = Date.parse(`${date}T${time.slice(0, 5)}:00Z`);
+  const readWithOffsetAt = (instant: number) =>
+    clockTimestamp - (getClockTimestamp(instant, timeZone) - instant);
+  const withEarlierOffset = readWithOffsetAt(clockTimestamp - DAY_MS);
+  const match = [withEarlierOffset, readWithOffsetAt(clockTimestamp + DAY_MS)].find(
+    (instant) => getClockTimestamp(instant, timeZone) === clockTimestamp,
+  );
+  return new Date(match ?? withEarlierOffset).toISOString();
 }
