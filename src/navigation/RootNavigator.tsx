@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { SheetHost } from '@/components/shared/SheetHost';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useRealtimeConnection } from '@/hooks/useRealtime';
 import { useSession } from '@/hooks/useSession';
@@ -27,7 +27,7 @@ const useIsSignedOut = () => !useIsSignedIn();
 function RootLayout({ children }: { children: ReactNode }) {
   useRealtimeConnection();
   useNotifications();
-  return <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  return <SheetHost>{children}</SheetHost>;
 }
 
 const RootStack = createNativeStackNavigator({

@@ -6,7 +6,7 @@ import { colors } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column } from './Layout';
-import { Sheet } from './Sheet';
+import { ModalSheet } from './ModalSheet';
 
 interface ConfirmSheetProps {
   title: string;
@@ -23,7 +23,7 @@ interface ConfirmSheetProps {
 export function ConfirmSheet(props: ConfirmSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet title={props.title} onClose={props.onClose}>
+    <ModalSheet title={props.title} onClose={props.onClose}>
       <AppText color={colors.textSecondary}>{props.message}</AppText>
       {props.children}
       <Column gap="sm">
@@ -41,6 +41,6 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
           onPress={props.onClose}
         />
       </Column>
-    </Sheet>
+    </ModalSheet>
   );
 }

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SheetBackground, SheetHandle } from '@/components/shared/ModalSheet';
 import { useBottomInset } from '@/components/shared/Screen';
-import { SheetBackground, SheetHandle } from '@/components/shared/Sheet';
 import { useCachedTruckStatuses, type TruckScope } from '@/hooks/useTruckStatuses';
 import { radius, shadows, spacing } from '@/theme/theme';
 

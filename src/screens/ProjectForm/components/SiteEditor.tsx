@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { DiscardSheet } from '@/components/shared/DiscardSheet';
 import { IconButton } from '@/components/shared/IconButton';
 import { Screen } from '@/components/shared/Screen';
 import { Stepper } from '@/components/shared/Stepper';
@@ -115,15 +116,7 @@ export function SiteEditor({ site, otherSites, onSave, onRemove, onClose }: Site
         />
       </Card>
       {confirmation === 'discard' && (
-        <ConfirmSheet
-          isDestructive
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          onConfirm={onClose}
-          onClose={() => setConfirmation(null)}
-        />
+        <DiscardSheet onConfirm={onClose} onClose={() => setConfirmation(null)} />
       )}
       {confirmation === 'remove' && isListed && (
         <ConfirmSheet

@@ -8,7 +8,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { FieldError } from '@/components/shared/Field';
 import { Notice } from '@/components/shared/Notice';
-import { QueryView } from '@/components/shared/QueryView';
+import { getVisibleData, QueryView } from '@/components/shared/QueryView';
 import { Sheet } from '@/components/shared/Sheet';
 import { InviteMemberSheet } from '@/components/team/InviteMemberSheet';
 import {
@@ -38,6 +38,10 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
   const [isDriverRequired, setIsDriverRequired] = useState(false);
   const [addition, setAddition] = useState<'truck' | 'driver' | null>(null);
   const missingCount = countMissingTrucks(request);
+  const visibleCandidates = getVisibleData(candidatesQuery);
+  const trucks = visibleCandidates ? listAssignableTrucks(visibleCandidates, request) : [];
+  const pairings = draft.filter(({ truckId }) => trucks.some(({ id }) => id === truckId));
+  const count = pairings.length;
 
   const { save, isSaving } = useSave({
     request: (assignments: Schemas['Pairing'][]) =>
@@ -51,7 +55,6 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
   });
 
   function renderForm(candidates: Candidates) {
-    const trucks = listAssignableTrucks(candidates, request);
     if (trucks.length === 0) {
       const reason = candidates.trucks.length === 0 ? 'noTrucks' : 'noFreeTrucks';
       return (
@@ -66,8 +69,6 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
       );
     }
 
-    const pairings = draft.filter(({ truckId }) => trucks.some(({ id }) => id === truckId));
-    const count = pairings.length;
     return (
       <>
         {candidates.drivers.length === 1 && (
@@ -90,6 +91,13 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
           isDriverRequired={isDriverRequired}
           onChange={setDraft}
         />
+      </>
+    );
+  }
+
+  function renderFooter() {
+    return (
+      <>
         {count > missingCount && (
           <FieldError error={t('errors.request_overfilled', { count: missingCount })} />
         )}
@@ -103,6 +111,7 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
     );
   }
 
+  const isAssignable = missingCount > 0 || isSaving;
   const closedReason = request.state === 'cancelled' ? 'request_cancelled' : 'request_filled';
   return (
     <>
@@ -110,9 +119,10 @@ export function AssignSheet(props: { request: TruckRequest; onClose: () => void 
         title={t('dispatch.assign.title')}
         subtitle={fullText}
         hasUnsavedInput={draft.length > 0}
+        footer={isAssignable && trucks.length > 0 && renderFooter()}
         onClose={props.onClose}
       >
-        {missingCount > 0 || isSaving ? (
+        {isAssignable ? (
           <QueryView query={candidatesQuery}>{renderForm}</QueryView>
         ) : (
           <Notice message={t(`errors.${closedReason}`)} />
