@@ -1,4 +1,7 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import House from 'lucide-react-native/icons/house';
@@ -9,6 +12,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Truck from 'lucide-react-native/icons/truck';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,9 +49,14 @@ function UnreadBadge() {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+    >
       {state.routes.map(({ key, name }, index) => {
         const { label, icon: Icon } = TABS[name as keyof typeof TABS];
         const isSelected = index === state.index;
@@ -84,7 +93,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   tab: {
     flex: 1,
     alignItems: 'center',

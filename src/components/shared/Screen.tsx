@@ -34,6 +34,7 @@ export function Screen(props: ScreenProps) {
   const { children, toolbar, footer, isScrollable = true, onRefresh } = props;
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const pullToRefresh = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -58,7 +59,7 @@ export function Screen(props: ScreenProps) {
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[
@@ -96,5 +97,9 @@ const styles = StyleSheet.create({
     height: spacing.lg,
     pointerEvents: 'none',
   },
-  opaqueFooter: { backgroundColor: colors.surface },
+  opaqueFooter: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 });
