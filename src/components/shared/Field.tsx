@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { colors, radius, spacing, tones, touchTarget } from '@/theme/theme';
 
@@ -19,10 +19,17 @@ export interface FieldProps {
 
 export function FieldError({ error }: Pick<FieldProps, 'error'>) {
   const { t } = useTranslation();
-  if (!error) return null;
+  const message = error && t(error, { defaultValue: error, nsSeparator: false });
+
+  // On a phone, the alert role alone announces nothing.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
   return (
     <AppText role="alert" variant="label" color={tones.danger.color}>
-      {t(error, { defaultValue: error, nsSeparator: false })}
+      {message}
     </AppText>
   );
 }
