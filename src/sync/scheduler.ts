@@ -67,14 +67,18 @@ export function createScheduler(
     return runningFlush;
   }
 
-  /** Sends unless a backoff is running. A locked phone's timers may never fire, so fixes call it. */
+  /**
+   * Sends unless a backoff is running, or waits for the running pass. In the background, Android
+   * fires timers, the request timeouts among them, only while a location task awaits this.
+   */
   async function flushIfDue(): Promise<void> {
+    if (runningFlush) return runningFlush;
     const { operations, syncError } = store.getState();
     if (operations.length === 0 && !syncError) return;
     const remainingMs = retryAt - Date.now();
     // A longer wait than any backoff means that the clock was set back.
     const isDue = remainingMs <= 0 || remainingMs > options.maxRetryDelayMs;
-    if (isDue && !runningFlush) await flush();
+    if (isDue) await flush();
   }
 
   return { flush, flushIfDue, cancelRetry };

@@ -12,6 +12,8 @@ import type { FixHandler, LocationAccess, LocationIssue, LocationService } from 
 const TASK_NAME = 'loadstamp.shiftTracking';
 const FIX_INTERVAL_MS = 5000;
 const POSITION_TIMEOUT_MS = 10_000;
+// Below FIX_INTERVAL_MS: once task runs have overlapped for 10 minutes, Android stops the timers.
+const TASK_TIMEOUT_MS = 4000;
 
 let handleFixes: FixHandler | undefined;
 
@@ -26,9 +28,18 @@ function convertLocation({ coords, timestamp, mocked }: Location.LocationObject)
   };
 }
 
+/** Returns the result of `promise`, or null after `timeoutMs`. The work itself continues. */
+function awaitWithTimeout<Result>(promise: Promise<Result>, timeoutMs: number) {
+  return new Promise<Result | null>((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 // Defined as the entry loads: an event for an undefined task would unregister it.
 defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
-  await handleFixes?.(data?.locations?.map(convertLocation) ?? []);
+  const fixes = data?.locations?.map(convertLocation) ?? [];
+  await awaitWithTimeout(Promise.resolve(handleFixes?.(fixes)), TASK_TIMEOUT_MS);
 });
 
 async function getAccess(): Promise<LocationAccess> {
@@ -46,12 +57,10 @@ async function getAccess(): Promise<LocationAccess> {
 
 async function getCurrentPosition() {
   if (!(await Location.requestForegroundPermissionsAsync()).granted) return null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const location = await Promise.race([
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).catch(() => null),
-    new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS))),
-  ]);
-  clearTimeout(timer);
+  const location = await awaitWithTimeout(
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    POSITION_TIMEOUT_MS,
+  ).catch(() => null);
   return location && { lat: location.coords.latitude, lng: location.coords.longitude };
 }
 

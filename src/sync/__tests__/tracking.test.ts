@@ -176,6 +176,18 @@ describe('pings', () => {
     expect(server.getPings()).toHaveLength(1);
   });
 
+  test('the location task waits for an upload that is already running', async () => {
+    const { phone, server } = await startFakeShift();
+    const releaseReply = server.delay('POST /tickets');
+    await phone.engine.submitLoad(phone.createDraft());
+    await waitUntil(() => server.getBodies('POST /tickets').length === 1);
+
+    setTimeout(releaseReply, 50);
+    await phone.location.deliverFixes(createFix(ROAD, (phone.now += 5000)));
+
+    expect(phone.state.operations).toEqual([]);
+  });
+
   test('a phone without fixes reports why, and reports when that is over', async () => {
     const { phone, server } = await startFakeShift();
 

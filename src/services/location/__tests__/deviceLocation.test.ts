@@ -46,6 +46,17 @@ test('a task run that reports an error still runs the handler, without fixes', a
   expect(handleFixes).toHaveBeenCalledWith([]);
 });
 
+test('a task run ends before the next fix, even while its upload continues', async () => {
+  jest.useFakeTimers();
+  location.setFixHandler(() => new Promise(() => {}));
+  const onFinish = jest.fn();
+
+  runTask({ data: null }).then(onFinish);
+  await jest.advanceTimersByTimeAsync(4999);
+
+  expect(onFinish).toHaveBeenCalled();
+});
+
 test('tracking asks for fixes that continue while the truck waits and the phone is locked', async () => {
   await location.startTracking();
 
