@@ -27,10 +27,10 @@ const config: ExpoConfig = {
       foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
       backgroundColor: '#086BA3',
     },
+    // WRITE_EXTERNAL_STORAGE stays: below Android 10, the camera does not open without it.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
     ],
   },
