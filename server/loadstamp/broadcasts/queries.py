@@ -14,26 +14,31 @@ from loadstamp.authorization import (
     select_visible_projects,
 )
 from loadstamp.broadcasts.schemas import BroadcastOut, BroadcastRecipientOut
-from loadstamp.clock import get_today
 from loadstamp.dispatch.fill import is_filling
+from loadstamp.dispatch.validity import get_earliest_current_date, is_current_request
 from loadstamp.models.accounts import Company, User
 from loadstamp.models.broadcasts import Broadcast, BroadcastRecipient
-from loadstamp.models.dispatch import Assignment, AssignmentState
+from loadstamp.models.dispatch import Assignment, AssignmentState, TruckRequest
 from loadstamp.models.projects import Project
 from loadstamp.pagination import PageRequest, fetch_page
 from loadstamp.schemas import Page
 
 
 def select_audience_ids(project: Project) -> Select[UUID]:
-    """Select the drivers who are on shift on `project`, or assigned to it today or later.
+    """Select the drivers who are on shift on `project`, or assigned to a current request.
 
     A driver who ended today's shift is included, because a pause may end with a broadcast.
     """
     is_current = or_(
         Assignment.state == AssignmentState.ACTIVE,
-        and_(Assignment.date >= get_today(project.time_zone), is_filling()),
+        and_(Assignment.date >= get_earliest_current_date(), is_current_request(), is_filling()),
     )
-    driver_ids = select(Assignment.driver_id).where(Assignment.project_id == project.id, is_current)
+    driver_ids = (
+        select(Assignment.driver_id)
+        .join_from(Assignment, TruckRequest)
+        .join_from(TruckRequest, Project)
+        .where(Assignment.project_id == project.id, is_current)
+    )
     return select(User.id).where(User.id.in_(driver_ids), is_current_member())
 
 

@@ -41,11 +41,10 @@ from loadstamp.tracking.shifts import FINAL_END_REASONS, end_assignments, publis
 
 def create_overfill_error(request: TruckRequest, assigned_count: int) -> ConflictError:
     remaining_count = request.quantity - assigned_count
-    return ConflictError(
-        "request_overfilled" if remaining_count else "request_filled",
-        f"TruckRequest {request.id} has {assigned_count} of {request.quantity} trucks.",
-        {"count": remaining_count},
-    )
+    message = f"TruckRequest {request.id} has {assigned_count} of {request.quantity} trucks."
+    if remaining_count:
+        return ConflictError("request_overfilled", message, {"count": remaining_count})
+    return ConflictError("request_filled", message)
 
 
 async def fetch_truck_numbers(

@@ -2,16 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date, datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
     Select,
-    SQLColumnExpression,
     and_,
-    cast,
     func,
     or_,
     select,
@@ -37,6 +34,11 @@ from loadstamp.dispatch.schemas import (
     TruckRequestDetailOut,
     TruckRequestOut,
 )
+from loadstamp.dispatch.validity import (
+    build_project_date,
+    get_earliest_current_date,
+    is_current_request,
+)
 from loadstamp.fleets.rate_lookup import find_rate
 from loadstamp.models.accounts import Company, Role, User
 from loadstamp.models.dispatch import (
@@ -56,10 +58,6 @@ from loadstamp.schemas import Page
 BACKDATED_REQUEST_TIMEOUT = timedelta(days=7)
 
 
-def build_project_date(instant: datetime | SQLColumnExpression[datetime]) -> ColumnElement[date]:
-    return cast(func.timezone(Project.time_zone, instant), Date)
-
-
 def has_answer(user: User, answer: FleetAnswer) -> ColumnElement[bool]:
     """Match the requests with `answer` from a dispatcher's own fleet, or else from any fleet."""
     request_ids = select(RequestFleet.request_id).where(RequestFleet.answer == answer)
@@ -71,11 +69,8 @@ def has_answer(user: User, answer: FleetAnswer) -> ColumnElement[bool]:
 def build_view_filter(user: User, view: RequestView) -> ColumnElement[bool]:
     """Match the requests of `view`, in a select that joins `Project`."""
     now = get_now()
-    # No time zone is on an earlier date, so this bound skips older rows without converting them.
-    earliest_date = now.date() - timedelta(days=1)
-    is_upcoming = and_(
-        TruckRequest.date >= earliest_date, TruckRequest.date >= build_project_date(now)
-    )
+    earliest_date = get_earliest_current_date()
+    is_upcoming = is_current_request()
     is_backdated = and_(
         TruckRequest.created_at > now - BACKDATED_REQUEST_TIMEOUT,
         TruckRequest.date < build_project_date(TruckRequest.created_at),

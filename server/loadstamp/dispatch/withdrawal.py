@@ -5,11 +5,11 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.clock import get_today
 from loadstamp.context import AppContext
 from loadstamp.dispatch.announcements import notify_about_request, publish_request_change
 from loadstamp.dispatch.fill import update_request_states
 from loadstamp.dispatch.texts import DispatchMessage
+from loadstamp.dispatch.validity import is_current_request
 from loadstamp.models.accounts import User
 from loadstamp.models.dispatch import Assignment, AssignmentState, EndReason, Shift, TruckRequest
 from loadstamp.models.projects import Project
@@ -49,8 +49,8 @@ async def announce_withdrawal(context: AppContext, assignments: Sequence[Assignm
     await publish_assignment_changes(context, assignments)
     async with context.open_session() as db:
         rows = await db.execute(
-            select(TruckRequest, Project)
-            .join(Project)
+            select(TruckRequest, Project, is_current_request())
+            .join_from(TruckRequest, Project)
             .where(TruckRequest.id.in_({assignment.request_id for assignment in assignments}))
         )
         started_ids = set(
@@ -60,14 +60,13 @@ async def announce_withdrawal(context: AppContext, assignments: Sequence[Assignm
                 )
             )
         )
-    for request, project in rows:
+    for request, project, is_current in rows:
         await publish_request_change(context, request)
         # An unstarted assignment on a past date no longer concerns its driver.
-        is_upcoming = request.date >= get_today(project.time_zone)
         driver_ids = [
             assignment.driver_id
             for assignment in assignments
-            if assignment.request_id == request.id and (is_upcoming or assignment.id in started_ids)
+            if assignment.request_id == request.id and (is_current or assignment.id in started_ids)
         ]
         await notify_about_request(
             context, User.id.in_(driver_ids), DispatchMessage.ASSIGNMENT_WITHDRAWN, request, project

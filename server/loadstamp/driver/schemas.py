@@ -44,7 +44,7 @@ class DriverAssignmentOut(Schema):
     dump_site_id: UUID
     # True under a per-ton rate, where a prefilled quantity would be a prefilled price.
     requires_quantity_entry: bool
-    # True once the assignment was replaced or cancelled: it cannot start again.
+    # True once the assignment was replaced, cancelled or otherwise cannot start again.
     is_withdrawn: bool
     ended_at: dt.datetime | None
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import select_driven_assignments
 from loadstamp.clock import get_now
+from loadstamp.dispatch.validity import is_assignment_in_force
 from loadstamp.driver.schemas import (
     DriverAssignmentOut,
     DriverProjectOut,
@@ -87,7 +88,7 @@ async def list_current_assignments(db: AsyncSession, user: User) -> list[DriverA
     )
     result = await db.execute(
         select_driven_assignments(user)
-        .add_columns(TruckRequest, Project, Truck)
+        .add_columns(TruckRequest, Project, Truck, is_assignment_in_force())
         .join(TruckRequest, TruckRequest.id == Assignment.request_id)
         .join(Project, Project.id == Assignment.project_id)
         .join(Truck, Truck.id == Assignment.truck_id)
@@ -96,7 +97,7 @@ async def list_current_assignments(db: AsyncSession, user: User) -> list[DriverA
         .limit(MAX_ASSIGNMENT_COUNT)
     )
     rows = result.all()
-    project_ids = {project.id for _, _, project, _ in rows}
+    project_ids = {assignment.project_id for assignment, *_ in rows}
     sites = list(
         await db.scalars(select(Site).where(Site.project_id.in_(project_ids)).order_by(Site.name))
     )
@@ -115,6 +116,7 @@ def build_assignment_out(
     request: TruckRequest,
     project: Project,
     truck: Truck,
+    is_in_force: bool,
     *,
     sites: list[Site],
     rates: list[Rate],
@@ -137,7 +139,8 @@ def build_assignment_out(
         load_site_id=request.load_site_id,
         dump_site_id=request.dump_site_id,
         requires_quantity_entry=rate is not None and rate.basis == RateBasis.PER_TON,
-        is_withdrawn=assignment.end_reason in FINAL_END_REASONS,
+        is_withdrawn=assignment.end_reason in FINAL_END_REASONS
+        or (assignment.state == AssignmentState.ENDED and not is_in_force),
         ended_at=assignment.ended_at,
     )
 

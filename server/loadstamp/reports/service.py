@@ -33,13 +33,15 @@ def select_figures(scope: ReportScope) -> Select[*tuple[Any, ...]]:
         Ticket.fleet_company_id,
         Ticket.truck_id,
         Ticket.material,
+        Ticket.dumped_at,
         cast(func.date_part("hour", local_arrival), Integer).label("hour"),
         case((is_dumped & (Ticket.unit == Unit.TONS), Ticket.quantity)).label("tons"),
         case((is_dumped & (Ticket.unit == Unit.CUBIC_YARDS), Ticket.quantity)).label("yards"),
     ).c
-    load_count = func.count(tickets.wait_s)
-    productive_s = func.sum(tickets.haul_s + tickets.dump_s + tickets.return_s)
-    cycle_s = func.sum(tickets.cycle_s).filter(tickets.return_s.is_not(None))
+    load_count = func.count(tickets.dumped_at)
+    ticket_productive_s = tickets.haul_s + tickets.dump_s + tickets.return_s
+    productive_s = func.sum(ticket_productive_s)
+    cycle_s = func.sum(tickets.cycle_s).filter(ticket_productive_s.is_not(None))
     span_s = func.sum(tickets.span_s)
     figures = (
         select(
@@ -97,7 +99,11 @@ async def build_report(db: AsyncSession, scope: ReportScope) -> ReportOut:
         row for row in rows if (row.fleet_company_id, row.material, row.hour) == (None, None, None)
     )
     rows = [row for row in rows if row.load_count]
-    hours = [HourWaitOut.model_validate(row) for row in rows if row.hour is not None]
+    hours = [
+        HourWaitOut.model_validate(row)
+        for row in rows
+        if row.hour is not None and row.total_wait_seconds is not None
+    ]
     return ReportOut(
         overall=HaulFiguresOut.model_validate(overall),
         ticket_count=overall.ticket_count,

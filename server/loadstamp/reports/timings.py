@@ -22,6 +22,7 @@ from loadstamp.authorization import select_visible_tickets
 from loadstamp.models.accounts import User
 from loadstamp.models.projects import Project
 from loadstamp.models.tickets import Ticket
+from loadstamp.tickets.arrivals import KNOWN_DUMP_ARRIVAL, KNOWN_LOAD_ARRIVAL
 
 ValueT = TypeVar("ValueT")
 Instant = SQLColumnExpression[datetime] | SQLColumnExpression[datetime | None]
@@ -60,7 +61,7 @@ def build_timed_tickets(scope: ReportScope, *columns: SQLColumnExpression[Any]) 
     A ticket without a dump has no durations, but its load still ends the previous cycle.
     """
     is_dumped = Ticket.dumped_at.is_not(None)
-    next_arrived_at = apply_truck_day_window(func.lead(Ticket.arrived_load_at))
+    next_arrived_at = apply_truck_day_window(func.lead(KNOWN_LOAD_ARRIVAL))
     next_loaded_at = apply_truck_day_window(func.lead(Ticket.loaded_at))
     first_arrived_at = apply_truck_day_window(func.min(Ticket.arrived_load_at).filter(is_dumped))
     last_dumped_at = apply_truck_day_window(func.max(Ticket.dumped_at))
@@ -76,9 +77,9 @@ def build_timed_tickets(scope: ReportScope, *columns: SQLColumnExpression[Any]) 
         select_scope_tickets(scope)
         .with_only_columns(
             *columns,
-            label_duration("wait_s", Ticket.arrived_load_at, Ticket.loaded_at),
-            label_duration("haul_s", Ticket.loaded_at, Ticket.arrived_dump_at),
-            label_duration("dump_s", Ticket.arrived_dump_at, Ticket.dumped_at),
+            label_duration("wait_s", KNOWN_LOAD_ARRIVAL, Ticket.loaded_at),
+            label_duration("haul_s", Ticket.loaded_at, KNOWN_DUMP_ARRIVAL),
+            label_duration("dump_s", KNOWN_DUMP_ARRIVAL, Ticket.dumped_at),
             label_duration("return_s", Ticket.dumped_at, next_arrived_at, has_return),
             label_duration("cycle_s", Ticket.loaded_at, next_loaded_at),
             # Set on the last ticket of a truck-day only.

@@ -21,9 +21,9 @@ from loadstamp.tickets.lifecycle import (
     submit_ticket,
 )
 from loadstamp.tickets.records import build_facts, list_changed_fields
-from loadstamp.tickets.review import lock_for_review
+from loadstamp.tickets.review import is_repeated_review, lock_ticket, require_reviewable
 from loadstamp.tickets.rules import validate_capacity, validate_not_future, validate_time_order
-from loadstamp.tickets.versions import get_truck_at, set_dump_site, set_load_site
+from loadstamp.tickets.versions import get_office_capacity, set_dump_site, set_load_site
 
 CORRECTABLE_STATES = (TicketState.SUBMITTED, TicketState.APPROVED, TicketState.DISPUTED)
 LOAD_FIELDS = ("material", "quantity", "unit", "scale_ticket_number")
@@ -48,7 +48,13 @@ def set_corrected_values(ticket: Ticket, body: CorrectionCreate) -> None:
 async def apply_correction(
     context: AppContext, db: AsyncSession, reviewer: User, ticket_id: UUID, body: CorrectionCreate
 ) -> None:
-    ticket = await lock_for_review(db, reviewer, ticket_id, body, *CORRECTABLE_STATES)
+    ticket = await lock_ticket(db, reviewer, ticket_id)
+    # A retry is still compared with the ticket, because the form may have changed since.
+    is_retry = await is_repeated_review(
+        db, reviewer, ticket, body, TicketAction.CORRECTED, body.reason
+    )
+    if not is_retry:
+        require_reviewable(ticket, body, *CORRECTABLE_STATES)
     before = build_facts(ticket)
     former_conflict_ids = await list_conflicting_ids(db, ticket)
     set_corrected_values(ticket, body)
@@ -58,11 +64,12 @@ async def apply_correction(
         await set_dump_site(db, ticket, body.dump_site_id)
 
     changed_fields = list_changed_fields(before, build_facts(ticket))
+    if is_retry and not changed_fields:
+        return await commit_tickets(context, db, [ticket])
     if not changed_fields:
         raise InvalidInputError("no_changes", f"The body changes no field of ticket {ticket.id}.")
     if "quantity" in changed_fields or "unit" in changed_fields:
-        truck = await get_truck_at(db, ticket.truck_id, ticket.loaded_at)
-        validate_capacity(ticket, truck.capacity_tons)
+        validate_capacity(ticket, await get_office_capacity(db, ticket))
         # It was the weight of the former quantity.
         ticket.billable_tons = None
     await revise_ticket(
@@ -90,7 +97,10 @@ async def infer_closing_time(db: AsyncSession, ticket: Ticket) -> datetime:
 async def apply_closure(
     context: AppContext, db: AsyncSession, reviewer: User, ticket_id: UUID, body: ClosureCreate
 ) -> None:
-    ticket = await lock_for_review(db, reviewer, ticket_id, body, TicketState.OPEN)
+    ticket = await lock_ticket(db, reviewer, ticket_id)
+    if await is_repeated_review(db, reviewer, ticket, body, TicketAction.CLOSED, body.reason):
+        return await commit_tickets(context, db, [ticket])
+    require_reviewable(ticket, body, TicketState.OPEN)
     validate_not_future(body.closed_at)
     closed_at = body.closed_at or await infer_closing_time(db, ticket)
     set_not_dumped(ticket, NotDumpedReason.STRANDED, closed_at)

@@ -1,11 +1,14 @@
 from datetime import UTC, datetime
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.authorization import select_visible_tickets
+from loadstamp.authorization import select_visible_invoices, select_visible_tickets
 from loadstamp.models.accounts import User
-from loadstamp.models.tickets import Ticket
+from loadstamp.models.invoices import InvoiceLine
+from loadstamp.models.tickets import Ticket, TicketState
 from loadstamp.settings import Settings
+from loadstamp.tickets.arrivals import KNOWN_DUMP_ARRIVAL, KNOWN_LOAD_ARRIVAL
 from loadstamp.tickets.checks import list_passed_checks
 from loadstamp.tickets.conflicts import is_overlapping
 from loadstamp.tickets.history import list_history
@@ -14,7 +17,12 @@ from loadstamp.tickets.reading import fetch_ticket, fetch_tickets
 from loadstamp.tickets.records import Verification
 from loadstamp.tickets.review import has_accepted_overlap
 from loadstamp.tickets.revisions import fetch_labels, verify_ticket
-from loadstamp.tickets.schemas import TicketDetailOut, TicketSignatureOut, TicketTrackPoint
+from loadstamp.tickets.schemas import (
+    TicketDetailOut,
+    TicketInvoiceOut,
+    TicketSignatureOut,
+    TicketTrackPoint,
+)
 from loadstamp.tickets.tracks import fetch_track, filter_usable_points
 from loadstamp.tickets.versions import get_dump_geofence, get_load_geofence, get_truck_at
 
@@ -34,6 +42,17 @@ def build_signature_out(verification: Verification) -> TicketSignatureOut:
     )
 
 
+async def find_invoice(db: AsyncSession, user: User, ticket: Ticket) -> TicketInvoiceOut | None:
+    if ticket.state != TicketState.INVOICED:
+        return None
+    invoice = await db.scalar(
+        select_visible_invoices(user)
+        .join(InvoiceLine)
+        .where(InvoiceLine.ticket_id == ticket.id, InvoiceLine.is_live)
+    )
+    return None if invoice is None else TicketInvoiceOut.model_validate(invoice)
+
+
 async def fetch_ticket_detail(
     db: AsyncSession, settings: Settings, user: User, ticket: Ticket
 ) -> TicketDetailOut:
@@ -44,6 +63,8 @@ async def fetch_ticket_detail(
         )
         for point in filter_usable_points(await fetch_track(db, ticket))
     ]
+    arrivals = select(KNOWN_LOAD_ARRIVAL, KNOWN_DUMP_ARRIVAL).where(Ticket.id == ticket.id)
+    arrived_load_at, arrived_dump_at = (await db.execute(arrivals)).one()
     overlapping = select_visible_tickets(user).where(is_overlapping(ticket))
     return TicketDetailOut(
         **dict(summary),
@@ -52,9 +73,9 @@ async def fetch_ticket_detail(
         dump_site=await get_dump_geofence(db, ticket, ticket.dump_site_id),
         capacity_tons=(await get_truck_at(db, ticket.truck_id, ticket.loaded_at)).capacity_tons,
         track=track,
-        wait_seconds=compute_duration_s(ticket.arrived_load_at, ticket.loaded_at),
-        haul_seconds=compute_duration_s(ticket.loaded_at, ticket.arrived_dump_at),
-        dump_seconds=compute_duration_s(ticket.arrived_dump_at, ticket.dumped_at),
+        wait_seconds=compute_duration_s(arrived_load_at, ticket.loaded_at),
+        haul_seconds=compute_duration_s(ticket.loaded_at, arrived_dump_at),
+        dump_seconds=compute_duration_s(arrived_dump_at, ticket.dumped_at),
         received_at=ticket.created_at,
         dump_received_at=ticket.dump_received_at,
         passed_checks=list_passed_checks(ticket, summary.flags),
@@ -63,4 +84,5 @@ async def fetch_ticket_detail(
         history=await list_history(db, ticket),
         overlapping_tickets=await fetch_tickets(db, overlapping.order_by(Ticket.loaded_at)),
         requires_overlap_confirmation=await has_accepted_overlap(db, user, ticket),
+        invoice=await find_invoice(db, user, ticket),
     )

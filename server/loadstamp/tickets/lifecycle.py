@@ -22,7 +22,12 @@ from loadstamp.tickets.history import add_event, list_field_changes
 from loadstamp.tickets.records import Facts, build_facts
 from loadstamp.tickets.revisions import sign_revision, sign_submission
 from loadstamp.tickets.rules import validate_capacity, validate_time_order
-from loadstamp.tickets.versions import get_truck_at, set_dump_site, set_load_site
+from loadstamp.tickets.versions import (
+    get_office_capacity,
+    get_truck_at,
+    set_dump_site,
+    set_load_site,
+)
 
 
 async def find_repeated_ticket(
@@ -58,7 +63,10 @@ async def fill_load(
     ticket.unit = body.unit
     ticket.scale_ticket_number = body.scale_ticket_number
     ticket.loaded_at = body.loaded_at
-    validate_capacity(ticket, truck.capacity_tons)
+    capacity_tons = (
+        await get_office_capacity(db, ticket) if ticket.is_office_entry else truck.capacity_tons
+    )
+    validate_capacity(ticket, capacity_tons)
     validate_time_order(ticket)
     await set_load_site(db, ticket, body.load_site_id or request.load_site_id)
     await set_dump_site(db, ticket, dump_site_id or request.dump_site_id)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, insert, literal, select, update
+from sqlalchemy import ARRAY, Select, Uuid, any_, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.auth.locks import acquire_advisory_lock
@@ -22,11 +22,43 @@ from loadstamp.tickets.notifications import notify_dispute, notify_dispute_reply
 from loadstamp.tickets.schemas import BulkApprovalOut
 
 
-async def lock_for_review(
-    db: AsyncSession, user: User, ticket_id: UUID, body: ReviewFields, *states: TicketState
-) -> Ticket:
-    """Lock a visible ticket that is in one of `states` and has the expected version."""
-    ticket = await get_visible(db, select_visible_tickets(user), ticket_id, lock=True)
+async def lock_ticket(db: AsyncSession, user: User, ticket_id: UUID) -> Ticket:
+    return await get_visible(db, select_visible_tickets(user), ticket_id, lock=True)
+
+
+def select_last_changed_by(
+    reviewer: User, action: TicketAction, note: str | None = None
+) -> Select[Ticket]:
+    """Select the tickets whose latest event is this `action` of `reviewer`, with `note`."""
+    return (
+        select(Ticket)
+        .join(TicketEvent)
+        .where(
+            TicketEvent.version == Ticket.version,
+            TicketEvent.actor_id == reviewer.id,
+            TicketEvent.action == action,
+            TicketEvent.note == note,
+        )
+    )
+
+
+async def is_repeated_review(
+    db: AsyncSession,
+    reviewer: User,
+    ticket: Ticket,
+    body: ReviewFields,
+    action: TicketAction,
+    note: str | None = None,
+) -> bool:
+    """Return whether a request with `expectedVersion` retries the ticket's latest event."""
+    if body.expected_version is None or ticket.state == TicketState.INVOICED:
+        return False
+    query = select_last_changed_by(reviewer, action, note).where(Ticket.id == ticket.id)
+    return bool(await db.scalar(select(query.exists())))
+
+
+def require_reviewable(ticket: Ticket, body: ReviewFields, *states: TicketState) -> None:
+    """Refuse a ticket that is not in one of `states`, or lacks the expected version."""
     if ticket.state not in states or body.expected_version not in (None, ticket.version):
         raise ConflictError(
             "ticket_changed",
@@ -34,7 +66,6 @@ async def lock_for_review(
             f"{' or '.join(states)}, with expectedVersion {body.expected_version}.",
             {"state": ticket.state},
         )
-    return ticket
 
 
 async def has_accepted_overlap(db: AsyncSession, user: User, ticket: Ticket) -> bool:
@@ -50,9 +81,10 @@ async def apply_approval(
 ) -> None:
     # Of two overlapping tickets that are approved at once, the second must see the first.
     await acquire_advisory_lock(db, f"approvals:{reviewer.company_id}")
-    ticket = await lock_for_review(
-        db, reviewer, ticket_id, body, TicketState.SUBMITTED, TicketState.DISPUTED
-    )
+    ticket = await lock_ticket(db, reviewer, ticket_id)
+    if await is_repeated_review(db, reviewer, ticket, body, TicketAction.APPROVED):
+        return await db.commit()
+    require_reviewable(ticket, body, TicketState.SUBMITTED, TicketState.DISPUTED)
     if not body.confirm_overlap and await has_accepted_overlap(db, reviewer, ticket):
         message = f"Ticket {ticket.id} overlaps an approved ticket, and confirmOverlap is false."
         raise ConflictError("overlap_unconfirmed", message)
@@ -66,11 +98,15 @@ async def apply_approval(
 async def apply_bulk_approval(
     context: AppContext, db: AsyncSession, reviewer: User, ticket_ids: Sequence[UUID]
 ) -> BulkApprovalOut:
-    """Approve those of `ticket_ids` that are still submitted and verified, in one statement."""
+    """Approve those of `ticket_ids` that are still submitted and verified, in one statement.
+
+    The count includes those that `reviewer` had approved, so that a retry gets the same reply.
+    """
+    is_named = Ticket.id == any_(literal(ticket_ids, ARRAY(Uuid)))
     locked = (
         select_visible_tickets(reviewer)
         .with_only_columns(Ticket.id)
-        .where(Ticket.id == any_(literal(ticket_ids, ARRAY(Uuid))), is_ready_for_bulk_approval)
+        .where(is_named, is_ready_for_bulk_approval)
         .order_by(Ticket.id)
         .with_for_update(of=Ticket, key_share=True)
         .cte("locked")
@@ -95,17 +131,20 @@ async def apply_bulk_approval(
     }
     events = insert(TicketEvent).from_select(list(event_values), select(*event_values.values()))
     rows = (await db.execute(select(approved).add_cte(events.cte("events")))).all()
+    own_approvals = select_last_changed_by(reviewer, TicketAction.APPROVED).where(is_named)
+    count = (await db.scalars(own_approvals.with_only_columns(func.count(Ticket.id)))).one()
     await db.commit()
     await publish_ticket_change(context, rows)
-    return BulkApprovalOut(approved_count=len(rows), skipped_count=len(set(ticket_ids)) - len(rows))
+    return BulkApprovalOut(approved_count=count, skipped_count=len(set(ticket_ids)) - count)
 
 
 async def apply_dispute(
     context: AppContext, db: AsyncSession, reviewer: User, ticket_id: UUID, body: DisputeCreate
 ) -> None:
-    ticket = await lock_for_review(
-        db, reviewer, ticket_id, body, TicketState.SUBMITTED, TicketState.APPROVED
-    )
+    ticket = await lock_ticket(db, reviewer, ticket_id)
+    if await is_repeated_review(db, reviewer, ticket, body, TicketAction.DISPUTED, body.note):
+        return await db.commit()
+    require_reviewable(ticket, body, TicketState.SUBMITTED, TicketState.APPROVED)
     ticket.state = TicketState.DISPUTED
     ticket.dispute_note = body.note
     add_event(db, ticket, TicketAction.DISPUTED, reviewer, note=body.note)
@@ -118,7 +157,8 @@ async def apply_dispute_reply(
     context: AppContext, db: AsyncSession, user: User, ticket_id: UUID, note: str
 ) -> None:
     """Store the fleet's reply. A repeat of the latest reply changes nothing."""
-    ticket = await lock_for_review(db, user, ticket_id, ReviewFields(), TicketState.DISPUTED)
+    ticket = await lock_ticket(db, user, ticket_id)
+    require_reviewable(ticket, ReviewFields(), TicketState.DISPUTED)
     if ticket.dispute_reply == note:
         return await db.commit()
     ticket.dispute_reply = note

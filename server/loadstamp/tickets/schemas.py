@@ -8,6 +8,7 @@ from uuid import UUID
 from pydantic import Field
 
 from loadstamp.models.accounts import Role
+from loadstamp.models.invoices import InvoiceState
 from loadstamp.models.tickets import NotDumpedReason, TicketAction, TicketState, Unit
 from loadstamp.schemas import FixedDecimal, Schema
 from loadstamp.tickets.flags import Flag, PassedCheck
@@ -126,13 +127,19 @@ class TicketEventOut(Schema):
     changes: list[TicketFieldChange]
 
 
+class TicketInvoiceOut(Schema):
+    id: UUID
+    number: str
+    state: InvoiceState
+
+
 class TicketDetailOut(TicketOut):
     contractor_name: str
     load_site: TicketGeofence
     dump_site: TicketGeofence
     capacity_tons: FixedDecimal
     track: list[TicketTrackPoint]
-    wait_seconds: int
+    wait_seconds: int | None
     haul_seconds: int | None
     dump_seconds: int | None
     received_at: dt.datetime
@@ -143,6 +150,7 @@ class TicketDetailOut(TicketOut):
     history: list[TicketEventOut] = Field(description="Oldest first.")
     overlapping_tickets: list[TicketOut]
     requires_overlap_confirmation: bool
+    invoice: TicketInvoiceOut | None = Field(description="Null unless the caller may read it.")
 
 
 class TicketCountsOut(Schema):

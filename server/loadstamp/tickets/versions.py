@@ -1,6 +1,7 @@
 """Looks up the values that a site or truck had when a load was hauled."""
 
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -26,6 +27,16 @@ async def get_truck_at(db: AsyncSession, truck_id: UUID, at: datetime) -> Truck 
         )
     ).one()
     return version or truck
+
+
+async def get_office_capacity(db: AsyncSession, ticket: Ticket) -> Decimal:
+    """Return the capacity that bounds an office user's quantity.
+
+    The truck's present capacity counts too, since the earlier one may have been a typing error.
+    """
+    truck = await db.get_one(Truck, ticket.truck_id)
+    earlier_truck = await get_truck_at(db, ticket.truck_id, ticket.loaded_at)
+    return max(truck.capacity_tons, earlier_truck.capacity_tons)
 
 
 async def get_geofence_at(

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from loadstamp.authorization import is_watcher_of
 from loadstamp.clock import get_now
 from loadstamp.context import AppContext
+from loadstamp.dispatch.validity import is_assignment_in_force
 from loadstamp.models.accounts import User
 from loadstamp.models.dispatch import SHIFT_TIMEOUT, Assignment, AssignmentState, EndReason, Shift
 from loadstamp.models.projects import Project
@@ -85,6 +86,9 @@ async def may_start(
     if assignment.ended_at is None or started_at < assignment.ended_at:
         return True
     if assignment.end_reason in FINAL_END_REASONS:
+        return False
+    in_force = select(Assignment.id).where(Assignment.id == assignment.id, is_assignment_in_force())
+    if await db.scalar(in_force) is None:
         return False
     project = await db.get_one(Project, assignment.project_id)
     is_work_date = started_at.astimezone(ZoneInfo(project.time_zone)).date() == assignment.date

@@ -55,3 +55,23 @@ async def test_another_contractor_cannot_set_billable_tons(billing, factory, sig
     body = {"ticketIds": [str(ticket.id)], "tons": 20}
 
     assert (await other_manager.post("/invoices/billable-tons", json=body)).status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_number"),
+    [
+        ("manager", "INV-0002"),
+        ("dispatcher", "INV-0002"),
+        ("superintendent", None),
+        ("driver", None),
+    ],
+)
+async def test_ticket_names_its_live_invoice_to_those_who_may_read_it(
+    billing, job, sign_in, role, expected_number
+):
+    await billing.send_void(await billing.issue_one_load())
+    [line] = (await billing.issue_invoice())["lines"]
+
+    response = await (await sign_in(getattr(job, role))).get(f"/tickets/{line['ticketId']}")
+
+    assert (response.json()["invoice"] or {}).get("number") == expected_number

@@ -153,3 +153,20 @@ async def test_only_the_projects_reviewers_read_it(request_report, factory, job,
     statuses = [(await request_report(suffix, user)).status_code for user in users]
 
     assert statuses == [200, 403, 403, 403]
+
+
+async def test_office_entry_without_arrival_times_counts_in_no_phase(add_ticket, get_overall):
+    await add_ticket("08:00 08:10 08:40 08:45")
+    await add_ticket("09:10 09:10 09:50 09:50", is_office_entry=True)
+
+    overall = await get_overall()
+
+    phases = ("Wait", "Haul", "Dump", "Return", "Cycle")
+    assert [overall[f"average{name}Seconds"] for name in phases] == [600, 1800, 300, None, 3600]
+    assert overall["loadCount"] == 2
+
+
+async def test_hour_without_a_known_wait_is_left_out(add_ticket, request_report):
+    await add_ticket("09:10 09:10 09:50 09:50", is_office_entry=True)
+
+    assert (await request_report()).json()["hours"] == []

@@ -141,3 +141,37 @@ async def test_dispatcher_lists_only_their_assignments_for_an_entry(dispatcher, 
         str(job.assignment.id),
         "Ridge Quarry",
     )
+
+
+async def test_office_entry_without_arrival_times_has_no_durations(manager, entry):
+    await post_entry(manager, entry)
+
+    detail = await manager.get_detail(entry)
+
+    assert [detail[f"{name}Seconds"] for name in ("wait", "haul", "dump")] == [None] * 3
+
+
+@pytest.fixture
+def raise_capacity(dispatcher, job):
+    """Return a function that edits the job's 18-ton truck to 28 tons."""
+
+    async def raise_capacity():
+        body = {"number": "214", "plate": "HL 214", "type": "triaxle", "capacityTons": 28}
+        get_body(await dispatcher.client.put(f"/trucks/{job.truck.id}", json=body))
+
+    return raise_capacity
+
+
+async def test_correction_may_use_a_capacity_that_was_raised_since(phone, manager, raise_capacity):
+    ticket = await phone.file_ticket()
+    await raise_capacity()
+
+    assert (await manager.correct_ticket(ticket, quantity=28))["quantity"] == "28.00"
+
+
+async def test_office_entry_may_use_a_capacity_that_was_raised_since(
+    manager, entry, raise_capacity
+):
+    await raise_capacity()
+
+    assert get_body(await post_entry(manager, entry | {"quantity": 28}))["quantity"] == "28.00"

@@ -170,3 +170,56 @@ async def test_invoiced_ticket_is_final(phone, manager, update_ticket, action):
     response = await manager.post_action(ticket, action, note="No", reason="No", quantity=1)
 
     assert get_error(response) == (409, "ticket_changed")
+
+
+@pytest.mark.parametrize(
+    ("action", "values"),
+    [
+        ("approve", {}),
+        ("dispute", {"note": "Half a load"}),
+        ("correct", {"reason": "Scale slip", "quantity": 17}),
+    ],
+)
+async def test_retried_review_succeeds_and_changes_nothing(phone, manager, action, values):
+    ticket = await phone.file_ticket()
+    body = values | {"expectedVersion": ticket["version"]}
+
+    first, retry = [get_body(await manager.post_action(ticket, action, **body)) for _ in range(2)]
+
+    assert retry == first
+
+
+async def test_retried_closure_succeeds_and_changes_nothing(phone, manager):
+    ticket = await phone.file_load()
+    body = {"reason": "Flat battery", "expectedVersion": ticket["version"]}
+
+    first, retry = [get_body(await manager.post_action(ticket, "close", **body)) for _ in range(2)]
+
+    assert retry == first
+
+
+async def test_retried_correction_applies_a_value_that_was_edited_since(phone, manager):
+    ticket = await phone.file_ticket()
+    await manager.correct_ticket(ticket, quantity=17, expectedVersion=ticket["version"])
+
+    retry = await manager.correct_ticket(ticket, quantity=16, expectedVersion=ticket["version"])
+
+    assert retry["quantity"] == "16.00"
+
+
+async def test_same_decision_of_another_reviewer_is_no_retry(phone, manager, superintendent):
+    ticket = await phone.file_ticket()
+    await manager.post_action(ticket, "approve", expectedVersion=ticket["version"])
+
+    response = await superintendent.post_action(
+        ticket, "approve", expectedVersion=ticket["version"]
+    )
+
+    assert get_error(response) == (409, "ticket_changed")
+
+
+async def test_retried_bulk_approval_reports_the_same_counts(phone, manager):
+    ticket_ids = [(await phone.file_ticket())["id"]]
+    await approve_in_bulk(manager, ticket_ids)
+
+    assert await approve_in_bulk(manager, ticket_ids) == {"approvedCount": 1, "skippedCount": 0}
