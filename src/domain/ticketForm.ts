@@ -10,10 +10,9 @@ const TIME_FIELDS = ['arrivedLoadAt', 'loadedAt', 'arrivedDumpAt', 'dumpedAt', '
 
 export type TimeField = (typeof TIME_FIELDS)[number];
 
-const wallClockSchema = z.optional(
-  z
-    .object({ date: z.string(), time: z.string() })
-    .check(z.refine(({ time }) => time !== '', 'common.field.required')),
+const wallClockSchema = z.object({ date: z.string(), time: z.string() });
+const filledWallClockSchema = wallClockSchema.check(
+  z.refine(({ time }) => time !== '', 'common.field.required'),
 );
 
 /** The fields of a correction and of an office entry. A time that is absent is not shown. */
@@ -28,7 +27,16 @@ export const ticketFormSchema = z.object({
   scaleTicketNumber: z.string().check(z.trim()),
   loadSiteId: z.optional(z.string()),
   dumpSiteId: z.optional(z.string()),
-  times: z.partialRecord(z.enum(TIME_FIELDS), wallClockSchema),
+  // A paper slip seldom has arrival times, so those may stay empty.
+  times: z.partial(
+    z.object({
+      arrivedLoadAt: wallClockSchema,
+      loadedAt: filledWallClockSchema,
+      arrivedDumpAt: wallClockSchema,
+      dumpedAt: filledWallClockSchema,
+      closedAt: filledWallClockSchema,
+    }),
+  ),
   reason: noteSchema,
 });
 
@@ -100,7 +108,7 @@ export function buildOfficeEntry(
 function flattenValues({ times, ...fields }: TicketFormValues, timeZone: string) {
   const instants: Partial<Record<TimeField, string>> = Object.fromEntries(
     TIME_FIELDS.flatMap((field) =>
-      times[field] ? [[field, toInstant(times[field], timeZone)]] : [],
+      times[field]?.time ? [[field, toInstant(times[field], timeZone)]] : [],
     ),
   );
   return { ...fields, ...instants };

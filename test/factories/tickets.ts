@@ -71,6 +71,7 @@ export function createTicketDetail(overrides: Partial<TicketDetail> = {}): Ticke
     history: [],
     overlappingTickets: [],
     requiresOverlapConfirmation: false,
+    invoice: null,
     ...overrides,
   };
 }

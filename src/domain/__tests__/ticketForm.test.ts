@@ -1,5 +1,10 @@
 import { createTicket } from '../../../test/factories/tickets';
-import { buildCorrection, getCorrectionDefaults, ticketFormSchema } from '../ticketForm';
+import {
+  buildCorrection,
+  buildOfficeEntry,
+  getCorrectionDefaults,
+  ticketFormSchema,
+} from '../ticketForm';
 
 const ticket = createTicket();
 const originalValues = getCorrectionDefaults(ticket);
@@ -27,4 +32,18 @@ test('a corrected time is read in project time', () => {
 
 test.each(['0', '', 'many'])('the quantity %j is refused', (quantity) => {
   expect(() => correct({ quantity })).toThrow('tickets.form.invalidQuantity');
+});
+
+const unsetTime = { date: '2026-09-07', time: '' };
+
+test('an office entry omits the arrival times that were left empty', () => {
+  const times = { ...originalValues.times, arrivedLoadAt: unsetTime, arrivedDumpAt: unsetTime };
+  const values = ticketFormSchema.parse({ ...originalValues, times, reason: 'Flat battery' });
+  const fields = Object.keys(buildOfficeEntry(values, ticket.timeZone));
+  expect(fields.filter((field) => field.endsWith('At'))).toEqual(['loadedAt', 'dumpedAt']);
+});
+
+test('an empty load time is refused', () => {
+  const times = { ...originalValues.times, loadedAt: unsetTime };
+  expect(() => correct({ times })).toThrow('common.field.required');
 });

@@ -108,6 +108,7 @@ export const tickets = {
     share: 'Share ticket PDF',
     scaleTicket: 'Scale ticket {{number}}',
     billedAs: 'Billed as {{quantity}}',
+    invoice: 'Invoice {{number}}',
     openPhoto: 'Open the photo',
     photo: 'Ticket photo',
     photoFailed: 'The photo didn’t load. Tap to try again.',
@@ -201,7 +202,8 @@ export const tickets = {
     saveCorrection: 'Save correction',
     correctionReason: 'Reason for the correction',
     enterTitle: 'Enter a ticket',
-    enterNotice: 'For a load that the driver’s phone couldn’t file. It’s flagged “Office entry”.',
+    enterNotice:
+      'For a load that the driver’s phone couldn’t file. It’s flagged “Office entry”. Arrival times are optional.',
     enterReason: 'Why the driver didn’t file it',
     entered: 'Ticket {{number}} saved',
     saveEntry: 'Save ticket',

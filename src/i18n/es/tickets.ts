@@ -110,6 +110,7 @@ export const tickets: typeof english = {
     share: 'Compartir el PDF de la boleta',
     scaleTicket: 'Báscula {{number}}',
     billedAs: 'Se factura como {{quantity}}',
+    invoice: 'Factura {{number}}',
     openPhoto: 'Abrir la foto',
     photo: 'Foto de la boleta',
     photoFailed: 'La foto no se cargó. Toca para reintentar.',
@@ -204,7 +205,7 @@ export const tickets: typeof english = {
     correctionReason: 'Motivo de la corrección',
     enterTitle: 'Registrar una boleta',
     enterNotice:
-      'Para una carga que el teléfono del conductor no pudo registrar. Lleva el aviso «De oficina».',
+      'Para una carga que el teléfono del conductor no pudo registrar. Lleva el aviso «De oficina». Las horas de llegada son opcionales.',
     enterReason: 'Por qué no la registró el conductor',
     entered: 'Boleta {{number}} guardada',
     saveEntry: 'Guardar boleta',

@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
@@ -64,6 +65,7 @@ export function TicketDetailScreen({ route }: StaticScreenProps<{ ticketId: stri
           <>
             {ticket.state === 'disputed' && <DisputeNotices ticket={ticket} />}
             <SummaryCard ticket={ticket} />
+            {ticket.invoice && <InvoiceLink invoice={ticket.invoice} />}
             {ticket.flags.length > 0 && <ChecksCard ticket={ticket} />}
             <HaulCard ticket={ticket} />
             {ticket.flags.length === 0 && <ChecksCard ticket={ticket} />}
@@ -113,6 +115,21 @@ function DisputeNotices({ ticket }: { ticket: TicketDetail }) {
         />
       ) : null}
     </>
+  );
+}
+
+function InvoiceLink({ invoice }: { invoice: NonNullable<TicketDetail['invoice']> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon={Receipt}
+        title={t('tickets.detail.invoice', { number: invoice.number })}
+        subtitle={t(`invoices.state.${invoice.state}`)}
+        onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
+      />
+    </ListCard>
   );
 }
 

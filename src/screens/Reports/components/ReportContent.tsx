@@ -63,7 +63,7 @@ export function ReportContent({ projectId, range, report }: ReportContentProps) 
           />
         )}
       </ListCard>
-      <WaitByHourCard report={report} />
+      {report.hours.length > 0 && <WaitByHourCard report={report} />}
       <SectionTitle title={t('reports.byMaterial')} />
       <ListCard>
         {report.materials.map((totals) => (

@@ -12,7 +12,7 @@ import { ColumnChart } from './ColumnChart';
 const MIN_COLUMN_WIDTH = 26;
 const SECONDS_PER_HOUR = 3600;
 
-/** Requires at least one completed load. */
+/** Requires at least one entry in `hours`. */
 export function WaitByHourCard({ report: { hours, overall } }: { report: Report }) {
   const { t } = useTranslation();
   const { formatDuration, formatHour, formatNumber } = useFormat();

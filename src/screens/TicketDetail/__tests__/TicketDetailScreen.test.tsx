@@ -39,6 +39,27 @@ test('times are shown in project time', async () => {
   expect(screen.getByText(/^8:52\sAM$/)).toBeOnTheScreen();
 });
 
+test('an arrival that an office entry did not give is a dash', async () => {
+  await renderTicket({ waitSeconds: null });
+  expect(screen.queryByText(/^8:46\sAM$/)).toBeNull();
+  expect(screen.getByText('–')).toBeOnTheScreen();
+});
+
+test('an invoiced ticket opens its invoice', async () => {
+  const invoice = { id: 'invoice-1', number: 'INV-0007', state: 'issued' } as const;
+  const { onNavigate } = await renderScreen(TicketDetailScreen, {
+    server: new FakeApi().setRecords('/tickets', [
+      createTicketDetail({ state: 'invoiced', invoice }),
+    ]),
+    params: { ticketId: 'ticket-1' },
+  });
+  fireEvent.press(await screen.findByText('Invoice INV-0007'));
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'InvoiceDetail',
+    params: { invoiceId: 'invoice-1' },
+  });
+});
+
 test('a flag is worded as a fact', async () => {
   await renderTicket({
     flags: [

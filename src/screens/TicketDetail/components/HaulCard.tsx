@@ -27,7 +27,13 @@ export function HaulCard({ ticket }: { ticket: TicketDetail }) {
   const { formatDuration, formatTime } = useFormat();
   const navigation = useNavigation();
   const endField = ticket.closedAt ? 'closedAt' : 'dumpedAt';
-  const timeFields = ['arrivedLoadAt', 'loadedAt', 'arrivedDumpAt', endField] as const;
+  // An office entry without an arrival time has no duration for that phase.
+  const times = [
+    ['arrivedLoadAt', ticket.waitSeconds === null ? null : ticket.arrivedLoadAt],
+    ['loadedAt', ticket.loadedAt],
+    ['arrivedDumpAt', ticket.haulSeconds === null ? null : ticket.arrivedDumpAt],
+    [endField, ticket[endField]],
+  ] as const;
 
   return (
     <Card style={styles.card}>
@@ -41,10 +47,10 @@ export function HaulCard({ ticket }: { ticket: TicketDetail }) {
         />
       </View>
       <Row gap="xs" align="flex-start" style={styles.inset}>
-        {timeFields.map((field) => (
+        {times.map(([field, time]) => (
           <Column key={field} fill accessible>
             <AppText variant="badge" color={colors.text} align="center" style={styles.time}>
-              {ticket[field] ? formatTime(ticket[field], ticket.timeZone) : MISSING_FIGURE}
+              {time ? formatTime(time, ticket.timeZone) : MISSING_FIGURE}
             </AppText>
             <AppText variant="small" align="center">
               {t(`tickets.field.${field}`)}
