@@ -8,7 +8,7 @@ export const auth = {
     placeholder: 'name@company.com',
     submit: 'Send code',
     inviteHint: 'Have an invite code? You’ll enter it next.',
-    tooManyCodes: 'You’ve asked for too many codes. Try again in {{wait}}.',
+    retryAfter: 'Try again in {{wait}}.',
   },
   unreadableSession: 'This phone couldn’t open your saved sign-in.',
   code: {
@@ -49,6 +49,7 @@ export const auth = {
     code_incorrect: 'That code isn’t right. Tries left: {{remainingAttemptCount}}.',
     code_expired: 'That code has expired. Get a new one.',
     code_locked: 'Too many wrong tries. Get a new code.',
+    too_many_codes: 'You’ve asked for too many codes.',
     mail_failed: 'We couldn’t send the email. Check the address and try again.',
     account_deleted: 'This account was closed at your request, and can’t sign in again.',
     account_removed: 'You were removed from your company. You need a new invite to come back.',

@@ -110,6 +110,8 @@ export const common = {
   errors: {
     network: 'Can’t reach Loadstamp. Check your signal and try again.',
     server: 'Loadstamp is having trouble. Try again in a moment.',
+    database_unavailable: 'Loadstamp is having trouble. Try again in a moment.',
+    https_required: 'This connection isn’t secure, so Loadstamp refused it.',
     unknown: 'That didn’t work. Try again.',
     unauthenticated: 'Your session ended. Sign in again.',
     forbidden: 'You don’t have access to do that.',

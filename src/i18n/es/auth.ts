@@ -10,7 +10,7 @@ export const auth: typeof english = {
     placeholder: 'nombre@empresa.com',
     submit: 'Enviar código',
     inviteHint: '¿Tienes una invitación? La usarás después.',
-    tooManyCodes: 'Pediste demasiados códigos. Inténtalo de nuevo en {{wait}}.',
+    retryAfter: 'Inténtalo de nuevo en {{wait}}.',
   },
   unreadableSession: 'Este teléfono no pudo abrir tu sesión guardada.',
   code: {
@@ -51,6 +51,7 @@ export const auth: typeof english = {
     code_incorrect: 'El código no es correcto. Intentos restantes: {{remainingAttemptCount}}.',
     code_expired: 'El código venció. Pide otro.',
     code_locked: 'Demasiados intentos fallidos. Pide otro código.',
+    too_many_codes: 'Pediste demasiados códigos.',
     mail_failed: 'No pudimos enviar el correo. Revisa la dirección e inténtalo de nuevo.',
     account_deleted: 'Esta cuenta se cerró a petición tuya y ya no puede iniciar sesión.',
     account_removed: 'Te quitaron de tu empresa. Necesitas otra invitación para volver.',

@@ -117,6 +117,8 @@ export const common: typeof english = {
   errors: {
     network: 'No hay conexión con Loadstamp. Revisa tu señal e inténtalo de nuevo.',
     server: 'Loadstamp tiene problemas. Inténtalo en un momento.',
+    database_unavailable: 'Loadstamp tiene problemas. Inténtalo en un momento.',
+    https_required: 'Esta conexión no es segura, así que Loadstamp la rechazó.',
     unknown: 'No funcionó. Inténtalo de nuevo.',
     unauthenticated: 'Tu sesión terminó. Vuelve a iniciar sesión.',
     forbidden: 'No tienes permiso para hacer eso.',

@@ -16,7 +16,7 @@ interface CodeRequestOptions {
 function describeRefusal(error: unknown): string | undefined {
   if (hasErrorCode(error, 'too_many_codes')) {
     const wait = getFormatter(i18n.language).formatDuration(Number(error.params.retryAfterS));
-    return i18n.t('auth.email.tooManyCodes', { wait });
+    return `${describeError(error)} ${i18n.t('auth.email.retryAfter', { wait })}`;
   }
   if (hasErrorCode(error, 'invalid_input')) return i18n.t('common.field.invalidEmail');
   return hasErrorCode(error, 'mail_failed') ? describeError(error) : undefined;
