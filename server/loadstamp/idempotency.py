@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import EntityT, get_visible
 from loadstamp.errors import NotFoundError
+from loadstamp.locks import acquire_advisory_lock
 
 
 async def find_earlier_save(
@@ -15,7 +16,7 @@ async def find_earlier_save(
     Requests with one `client_id` are serialized until the transaction ends. Raises ForbiddenError
     when the row is outside the scoped select `visible`.
     """
-    await db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(str(client_id), 0))))
+    await acquire_advisory_lock(db, str(client_id))
     try:
         return await get_visible(db, visible, client_id, lock=True)
     except NotFoundError:

@@ -67,7 +67,7 @@ async def dispatcher(job, sign_in):
 
 
 @pytest.fixture
-async def rival(factory, job):
+async def other_hauler(factory, job):
     """A second fleet on the project of `job`."""
     return await factory.create_hauler(job.project, job.load_site, job.dump_site)
 

@@ -45,10 +45,6 @@ def visitor(client, context):
     return Visitor(client, context.mailer)
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 @pytest.fixture
 def failing_mailer(context, monkeypatch):
     async def refuse_mail(_mail):

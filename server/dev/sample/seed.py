@@ -6,9 +6,9 @@ from dev.sample.office import create_invoices, insert_broadcasts
 from dev.sample.requests import insert_upcoming_requests
 from dev.sample.tickets import insert_tickets
 from dev.sample.workdays import fill_workdays
-from loadstamp.auth.locks import acquire_advisory_lock
 from loadstamp.clock import get_today
 from loadstamp.context import AppContext
+from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.accounts import Company
 
 

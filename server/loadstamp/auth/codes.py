@@ -8,10 +8,10 @@ from math import ceil
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.auth.locks import acquire_advisory_lock
 from loadstamp.auth.tokens import compute_keyed_hash
 from loadstamp.clock import get_now
 from loadstamp.errors import RateLimitedError, UnauthenticatedError
+from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.accounts import SignInCode
 from loadstamp.settings import Settings
 

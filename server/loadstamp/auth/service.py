@@ -4,7 +4,6 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.auth.codes import consume_code, issue_code
-from loadstamp.auth.locks import acquire_advisory_lock
 from loadstamp.auth.schemas import (
     CodeRequest,
     CodeVerification,
@@ -18,6 +17,7 @@ from loadstamp.auth.tokens import compute_keyed_hash, encode_sign_up_token
 from loadstamp.context import AppContext
 from loadstamp.errors import ConflictError, UnavailableError
 from loadstamp.gateways.mail import MailError
+from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.accounts import Company, CompanyKind, Invite, Role, User
 from loadstamp.models.fleets import FleetLink
 from loadstamp.settings import Settings

@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.auth.locks import acquire_advisory_lock
 from loadstamp.context import AppContext
 from loadstamp.errors import ConflictError
+from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.accounts import User
 from loadstamp.models.dispatch import Assignment, TruckRequest
 from loadstamp.models.projects import Project

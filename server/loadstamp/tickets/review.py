@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Select, Uuid, any_, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.auth.locks import acquire_advisory_lock
 from loadstamp.authorization import get_visible, select_visible_tickets
 from loadstamp.clock import get_now
 from loadstamp.context import AppContext
 from loadstamp.errors import ConflictError
+from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.accounts import User
 from loadstamp.models.tickets import Ticket, TicketAction, TicketEvent, TicketState
 from loadstamp.tickets.bodies import ApprovalCreate, DisputeCreate, ReviewFields

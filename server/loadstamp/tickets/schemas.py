@@ -7,6 +7,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from loadstamp.load_totals import LoadTotalsOut
 from loadstamp.models.accounts import Role
 from loadstamp.models.invoices import InvoiceState
 from loadstamp.models.tickets import NotDumpedReason, TicketAction, TicketState, Unit
@@ -162,17 +163,11 @@ class TicketCountsOut(Schema):
     verified: int = Field(description="Submitted tickets without flags.")
 
 
-class TicketTotals(Schema):
-    load_count: int
-    tons: FixedDecimal
-    cubic_yards: FixedDecimal
-
-
-class TicketDayTotalsOut(TicketTotals):
+class TicketDayTotalsOut(LoadTotalsOut):
     work_date: dt.date
 
 
-class VerifiedTicketsOut(TicketTotals):
+class VerifiedTicketsOut(LoadTotalsOut):
     ticket_ids: list[UUID]
 
 

@@ -14,14 +14,14 @@ PAYER_AND_PAYEE = MANAGER | DISPATCHER
 
 # These operations act on the caller's own company, or answer with the caller's own rows.
 ANY_MANAGER = {"manager", "other_contractor"}
-ANY_DISPATCHER = {"dispatcher", "rival_dispatcher"}
+ANY_DISPATCHER = {"dispatcher", "other_fleet_dispatcher"}
 ANY_REVIEWER = ANY_MANAGER | {"superintendent", "nonmember_superintendent"}
 ANY_OFFICE_USER = ANY_REVIEWER | ANY_DISPATCHER
-ANY_MEMBER = ANY_OFFICE_USER | {"driver", "rival_driver"}
+ANY_MEMBER = ANY_OFFICE_USER | {"driver", "other_fleet_driver"}
 
-# The rival fleet hauls on the project too, and sees its own part of it.
-PROJECT_OFFICE = OFFICE | {"rival_dispatcher"}
-PROJECT_MEMBERS = PARTIES | {"rival_dispatcher", "rival_driver"}
+# The other fleet hauls on the project too, and sees its own part of it.
+PROJECT_OFFICE = OFFICE | {"other_fleet_dispatcher"}
+PROJECT_MEMBERS = PARTIES | {"other_fleet_dispatcher", "other_fleet_driver"}
 
 EXPECTED_ACCESS = {
     # Accounts
@@ -77,7 +77,7 @@ EXPECTED_ACCESS = {
     "replace_assignment": DISPATCHER,
     "cancel_assignment": DISPATCHER,
     # Tracking
-    "get_driver_work": ANY_DISPATCHER | {"driver", "rival_driver"},
+    "get_driver_work": ANY_DISPATCHER | {"driver", "other_fleet_driver"},
     "upload_pings": DRIVER,
     "create_status_event": DRIVER,
     "start_assignment": DRIVER,

@@ -57,7 +57,7 @@ async def add_invoices(world, factory, manager):
 
 async def create_world(factory, sign_in):
     job = await factory.create_job()
-    rival = await factory.create_hauler(job.project, job.load_site, job.dump_site)
+    other_hauler = await factory.create_hauler(job.project, job.load_site, job.dump_site)
     actors = {
         "manager": job.manager,
         "superintendent": job.superintendent,
@@ -65,8 +65,8 @@ async def create_world(factory, sign_in):
         "driver": job.driver,
         "nonmember_superintendent": await factory.create_user(job.contractor, Role.SUPERINTENDENT),
         "other_contractor": await factory.create_user(await factory.create_company(), Role.MANAGER),
-        "rival_dispatcher": rival.dispatcher,
-        "rival_driver": rival.driver,
+        "other_fleet_dispatcher": other_hauler.dispatcher,
+        "other_fleet_driver": other_hauler.driver,
         "removed_manager": await factory.create_user(
             job.contractor, Role.MANAGER, removed_at=get_now()
         ),

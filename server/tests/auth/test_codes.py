@@ -6,7 +6,8 @@ from sqlalchemy import select
 
 from loadstamp.auth.jobs import delete_expired_codes
 from loadstamp.models.accounts import SignInCode
-from tests.sign_in import NEW_EMAIL, get_refusal, travel_forward
+from tests.responses import get_refusal
+from tests.sign_in import NEW_EMAIL, travel_forward
 
 
 def get_wrong_code(code):

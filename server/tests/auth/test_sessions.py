@@ -1,4 +1,5 @@
-from tests.sign_in import get_refusal, travel_forward
+from tests.responses import get_refusal
+from tests.sign_in import travel_forward
 
 
 async def test_sign_out_revokes_only_its_own_session(job, sign_in):

@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from loadstamp.models.accounts import Company
-from tests.sign_in import NEW_EMAIL, get_refusal, travel_forward
+from tests.responses import get_refusal
+from tests.sign_in import NEW_EMAIL, travel_forward
 
 COMPANY_BODY = {"name": "Nico Reyes", "companyName": "Example Civil"}
 

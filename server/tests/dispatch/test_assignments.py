@@ -22,13 +22,13 @@ async def test_filled_request_takes_no_further_truck(create_request, assign):
 
 
 async def test_two_dispatchers_racing_for_the_last_truck_fill_it_once(
-    job, rival, sign_in, create_request, create_pairing, fetch_request
+    job, other_hauler, sign_in, create_request, create_pairing, fetch_request
 ):
-    haulers = (job, rival)
+    haulers = (job, other_hauler)
     clients = [await sign_in(hauler.dispatcher) for hauler in haulers]
     pairings = [await create_pairing(hauler.fleet) for hauler in haulers]
     for _ in range(10):
-        request = await create_request(job.fleet, rival.fleet, quantity=1)
+        request = await create_request(job.fleet, other_hauler.fleet, quantity=1)
         replies = await asyncio.gather(
             *(
                 client.post("/assignments", json={"requestId": str(request.id)} | pairing)
@@ -104,8 +104,10 @@ async def test_contractor_sees_no_booking_warning(job, create_request, assign, f
     assert (await fetch_request(job.request))["assignments"][0]["warnings"] == []
 
 
-async def test_rivals_truck_is_refused(job, rival, assign):
-    assert (await assign(job.request, truckId=rival.truck.id)).json()["code"] == "truck_unavailable"
+async def test_truck_of_another_fleet_is_refused(job, other_hauler, assign):
+    assert (await assign(job.request, truckId=other_hauler.truck.id)).json()[
+        "code"
+    ] == "truck_unavailable"
 
 
 async def test_removed_driver_is_refused(job, create_pairing, assign):
@@ -113,8 +115,8 @@ async def test_removed_driver_is_refused(job, create_pairing, assign):
     assert (await assign(job.request, **pairing)).json()["code"] == "driver_unavailable"
 
 
-async def test_request_to_another_fleet_is_refused(rival, assign):
-    assert (await assign(rival.request)).status_code == 403
+async def test_request_to_another_fleet_is_refused(other_hauler, assign):
+    assert (await assign(other_hauler.request)).status_code == 403
 
 
 async def test_cancelled_request_takes_no_truck(job, manager, assign):
@@ -147,7 +149,9 @@ async def test_removed_driver_is_not_suggested(factory, job, dispatcher):
     assert [driver["id"] for driver in candidates["drivers"]] == [str(job.dispatcher.id)]
 
 
-async def test_candidates_list_the_fleets_own_bookings(job, rival, dispatcher, create_request):
+async def test_candidates_list_the_fleets_own_bookings(
+    job, other_hauler, dispatcher, create_request
+):
     request = await create_request()
     candidates = (await dispatcher.get(f"/truck-requests/{request.id}/candidates")).json()
     assert [row["assignmentId"] for row in candidates["bookings"]] == [str(job.assignment.id)]

@@ -48,8 +48,10 @@ async def test_replacement_by_the_same_pairing_keeps_the_shift(job, replace):
     assert (reply.json()["id"], reply.json()["state"]) == (str(job.assignment.id), "active")
 
 
-async def test_refused_replacement_keeps_the_shift(factory, job, rival, create_pairing, replace):
-    await replace(await create_pairing(rival.fleet))
+async def test_refused_replacement_keeps_the_shift(
+    factory, job, other_hauler, create_pairing, replace
+):
+    await replace(await create_pairing(other_hauler.fleet))
     assert (await factory.get_row(Assignment, job.assignment.id)).state == AssignmentState.ACTIVE
 
 

@@ -63,7 +63,7 @@ async def test_night_shift_stays_scheduled_while_active(factory, job, find_views
     assert await find_views(job.request) == ["scheduled"]
 
 
-async def test_counts_cover_only_the_fleets_requests(rival, dispatcher, create_request):
+async def test_counts_cover_only_the_fleets_requests(other_hauler, dispatcher, create_request):
     await create_request()
     counts = (await dispatcher.get("/truck-requests/counts")).json()
     assert counts == {"incoming": 2, "scheduled": 1, "upcoming": 2}

@@ -94,8 +94,10 @@ async def test_change_reaches_reviewers_and_requested_dispatchers(
         assert (await socket.wait_for_event("request:changed"))["requestId"] == request["id"]
 
 
-async def test_unrequested_fleet_receives_no_event(job, rival, manager, body, connect_socket):
-    socket = await connect_socket(rival.dispatcher, job.project)
+async def test_unrequested_fleet_receives_no_event(
+    job, other_hauler, manager, body, connect_socket
+):
+    socket = await connect_socket(other_hauler.dispatcher, job.project)
     await manager.post("/truck-requests", json=body)
     assert await socket.collect_events() == []
 
@@ -110,19 +112,19 @@ async def test_removed_fleet_receives_no_event(
     assert await socket.collect_events() == []
 
 
-async def test_fleet_sees_the_total_but_nothing_of_its_rival(
-    factory, job, rival, dispatcher, create_request
+async def test_fleet_sees_the_total_but_nothing_of_another_fleet(
+    factory, job, other_hauler, dispatcher, create_request
 ):
-    request = await create_request(job.fleet, rival.fleet)
-    await factory.create_rate(job.project, rival.fleet, amount_cents=98_765)
-    await factory.create_assignment(request, rival.truck, rival.driver)
+    request = await create_request(job.fleet, other_hauler.fleet)
+    await factory.create_rate(job.project, other_hauler.fleet, amount_cents=98_765)
+    await factory.create_assignment(request, other_hauler.truck, other_hauler.driver)
     reply = await dispatcher.get(f"/truck-requests/{request.id}")
     detail = reply.json()
     assert (detail["assignedCount"], detail["assignments"]) == (1, [])
     assert [(fleet["name"], fleet["rate"]) for fleet in detail["fleets"]] == [
         (job.fleet.name, None)
     ]
-    assert str(rival.fleet.id) not in reply.text
+    assert str(other_hauler.fleet.id) not in reply.text
 
 
 async def test_request_shows_the_rate_in_force_on_its_date(
@@ -143,14 +145,14 @@ async def test_decline_needs_a_reason(dispatcher, create_request):
 
 
 async def test_decline_changes_only_that_fleets_answer(
-    job, rival, dispatcher, create_request, fetch_request
+    job, other_hauler, dispatcher, create_request, fetch_request
 ):
-    request = await create_request(job.fleet, rival.fleet)
+    request = await create_request(job.fleet, other_hauler.fleet)
     await dispatcher.post(f"/truck-requests/{request.id}/decline", json={"reason": "Booked"})
     fleets = (await fetch_request(request))["fleets"]
     assert {fleet["name"]: (fleet["answer"], fleet["declineReason"]) for fleet in fleets} == {
         job.fleet.name: ("declined", "Booked"),
-        rival.fleet.name: ("pending", None),
+        other_hauler.fleet.name: ("pending", None),
     }
 
 

@@ -88,10 +88,12 @@ async def test_removal_ends_access_and_shifts(factory, job, sign_in, manager, li
     assert await get_state(factory, job.assignment) == AssignmentState.ENDED
 
 
-async def test_removal_leaves_other_work(factory, rival, manager, link_path, other_assignment):
+async def test_removal_leaves_other_work(
+    factory, other_hauler, manager, link_path, other_assignment
+):
     await manager.post(f"{link_path}/remove")
     assert await get_state(factory, other_assignment) == AssignmentState.ASSIGNED
-    assert await get_state(factory, rival.assignment) == AssignmentState.ACTIVE
+    assert await get_state(factory, other_hauler.assignment) == AssignmentState.ACTIVE
 
 
 async def test_adding_a_project_keeps_shifts_running(factory, job, manager, link_path):
@@ -113,13 +115,13 @@ async def test_project_still_lists_an_unlinked_fleet_that_worked_on_it(job, mana
     assert [link["id"] for link in reply.json()["items"]] == [str(job.fleet_link.id)]
 
 
-async def test_list_counts_each_fleets_trucks_and_loads(factory, job, rival, manager):
+async def test_list_counts_each_fleets_trucks_and_loads(factory, job, other_hauler, manager):
     await factory.create_ticket(job.assignment)
     links = (await manager.get("/fleet-links")).json()["items"]
     counts = {
         link["companyName"]: (link["activeTruckCount"], link["todayLoadCount"]) for link in links
     }
-    assert counts == {job.fleet.name: (1, 1), rival.fleet.name: (1, 0)}
+    assert counts == {job.fleet.name: (1, 1), other_hauler.fleet.name: (1, 0)}
 
 
 async def test_detail_shows_only_the_work_for_this_contractor(
@@ -133,5 +135,5 @@ async def test_detail_shows_only_the_work_for_this_contractor(
     assert link["totals"]["loadCount"] == 1
 
 
-async def test_rival_fleet_cannot_read_a_link(rival, sign_in, link_path):
-    assert (await (await sign_in(rival.dispatcher)).get(link_path)).status_code == 403
+async def test_other_fleet_cannot_read_a_link(other_hauler, sign_in, link_path):
+    assert (await (await sign_in(other_hauler.dispatcher)).get(link_path)).status_code == 403

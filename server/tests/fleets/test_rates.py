@@ -73,9 +73,9 @@ async def test_repeated_save_with_one_id_creates_one_rate(post_rate, list_amount
     assert await list_amounts() == [12_000]
 
 
-async def test_rival_fleet_does_not_see_the_rate(rival, post_rate, list_amounts):
+async def test_other_fleet_does_not_see_the_rate(other_hauler, post_rate, list_amounts):
     await post_rate()
-    assert await list_amounts(rival.dispatcher) == []
+    assert await list_amounts(other_hauler.dispatcher) == []
 
 
 @pytest.mark.parametrize("role", ["superintendent", "dispatcher", "driver"])

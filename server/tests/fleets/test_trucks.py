@@ -36,8 +36,8 @@ async def test_number_is_unique_in_a_fleet_whatever_its_case(dispatcher):
     assert reply.json()["code"] == "truck_number_taken"
 
 
-async def test_another_fleet_may_use_the_same_number(rival, dispatcher):
-    reply = await dispatcher.post("/trucks", json=BODY | {"number": rival.truck.number})
+async def test_another_fleet_may_use_the_same_number(other_hauler, dispatcher):
+    reply = await dispatcher.post("/trucks", json=BODY | {"number": other_hauler.truck.number})
     assert reply.status_code == 201
 
 
@@ -59,8 +59,8 @@ async def test_edit_keeps_the_earlier_number_and_capacity(factory, job, dispatch
     assert (version.number, version.capacity_tons) == (job.truck.number, 18)
 
 
-async def test_truck_of_a_rival_cannot_be_edited(rival, dispatcher):
-    assert (await dispatcher.put(f"/trucks/{rival.truck.id}", json=BODY)).status_code == 403
+async def test_truck_of_another_fleet_cannot_be_edited(other_hauler, dispatcher):
+    assert (await dispatcher.put(f"/trucks/{other_hauler.truck.id}", json=BODY)).status_code == 403
 
 
 async def test_truck_on_shift_cannot_be_archived(job, dispatcher):

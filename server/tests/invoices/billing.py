@@ -30,10 +30,6 @@ def confirm_preview(preview):
     }
 
 
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
 class Billing:
     def __init__(self, factory, job, client):
         self.factory = factory

@@ -25,10 +25,12 @@ async def test_removed_fleet_keeps_its_invoices(billing, factory, job, sign_in):
 
 
 @pytest.mark.parametrize("suffix", ["", "/pdf", "/pdf-status"])
-async def test_only_the_two_parties_read_an_invoice(billing, factory, job, rival, sign_in, suffix):
+async def test_only_the_two_parties_read_an_invoice(
+    billing, factory, job, other_hauler, sign_in, suffix
+):
     path = f"/invoices/{(await billing.issue_one_load())['id']}{suffix}"
     other_manager = (await factory.create_job()).manager
-    users = [job.dispatcher, rival.dispatcher, other_manager, job.superintendent, job.driver]
+    users = [job.dispatcher, other_hauler.dispatcher, other_manager, job.superintendent, job.driver]
 
     statuses = [(await (await sign_in(user)).get(path)).status_code for user in users]
 

@@ -6,7 +6,8 @@ from sqlalchemy import text, update
 
 from loadstamp.models.accounts import Role
 from loadstamp.models.tickets import Ticket, TicketState
-from tests.invoices.billing import confirm_preview, get_refusal
+from tests.invoices.billing import confirm_preview
+from tests.responses import get_refusal
 
 LOCK_WAIT_TIMEOUT_S = 20
 COUNT_BLOCKED_SESSIONS = text(

@@ -5,7 +5,8 @@ import pytest
 
 from loadstamp.models.fleets import RateBasis
 from loadstamp.models.tickets import TicketState
-from tests.invoices.billing import WORK_DATE, get_amounts, get_instant, get_refusal
+from tests.invoices.billing import WORK_DATE, get_amounts, get_instant
+from tests.responses import get_refusal
 
 
 @pytest.fixture(autouse=True)

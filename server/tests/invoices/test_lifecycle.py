@@ -7,7 +7,8 @@ from sqlalchemy.exc import IntegrityError
 from loadstamp.models.accounts import Locale
 from loadstamp.models.invoices import InvoiceLine
 from loadstamp.models.tickets import TicketState
-from tests.invoices.billing import confirm_preview, get_amounts, get_refusal
+from tests.invoices.billing import confirm_preview, get_amounts
+from tests.responses import get_refusal
 
 
 @pytest.fixture

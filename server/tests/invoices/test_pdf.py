@@ -14,7 +14,8 @@ from loadstamp.invoices.jobs import render_missing_invoice_pdfs
 from loadstamp.models.accounts import Locale
 from loadstamp.pdf import PdfRenderer
 from loadstamp.tickets.links import get_verification_url
-from tests.invoices.billing import Billing, get_instant, get_refusal
+from tests.invoices.billing import Billing, get_instant
+from tests.responses import get_refusal
 
 
 @pytest.fixture

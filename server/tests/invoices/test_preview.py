@@ -6,7 +6,8 @@ import pytest
 from loadstamp.invoices import unbilled_work
 from loadstamp.models.fleets import FleetLinkStatus, RateBasis
 from loadstamp.models.tickets import TicketState, Unit
-from tests.invoices.billing import get_amounts, get_exclusions, get_refusal
+from tests.invoices.billing import get_amounts, get_exclusions
+from tests.responses import get_refusal
 
 
 async def add_volume_tickets(billing, ticket_count):
@@ -83,9 +84,9 @@ async def test_unbilled_tickets_before_the_period_are_mentioned(billing):
     assert preview["earlierUnbilled"] == {"ticketCount": 1, "firstWorkDate": "2026-09-07"}
 
 
-async def test_tickets_of_another_fleet_are_not_billed(billing, factory, rival):
+async def test_tickets_of_another_fleet_are_not_billed(billing, factory, other_hauler):
     await billing.set_rate()
-    await billing.add_ticket(fleet_company_id=rival.fleet.id, truck_id=rival.truck.id)
+    await billing.add_ticket(fleet_company_id=other_hauler.fleet.id, truck_id=other_hauler.truck.id)
 
     assert (await billing.preview_invoice())["lines"] == []
 
@@ -163,9 +164,11 @@ async def test_period_over_the_ticket_limit_is_refused(billing, monkeypatch):
     assert get_refusal(response) == (422, "invoice_too_large")
 
 
-async def test_removed_fleet_is_offered_while_it_has_approved_tickets(billing, factory, job, rival):
+async def test_removed_fleet_is_offered_while_it_has_approved_tickets(
+    billing, factory, job, other_hauler
+):
     await billing.add_ticket()
-    for hauler in (job, rival):
+    for hauler in (job, other_hauler):
         await factory.update_row(hauler.fleet_link, status=FleetLinkStatus.REMOVED)
 
     response = await billing.client.get(f"/projects/{job.project.id}/unbilled-fleets")

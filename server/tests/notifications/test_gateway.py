@@ -55,13 +55,15 @@ async def test_other_user_receives_nothing(gateway, job, sign_in, connect_socket
     assert await list_undelivered(await sign_in(job.dispatcher)) == []
 
 
-async def test_acknowledgement_ends_delivery_to_that_user_alone(gateway, job, rival, sign_in):
-    await send(gateway, job.driver, rival.driver)
+async def test_acknowledgement_ends_delivery_to_that_user_alone(
+    gateway, job, other_hauler, sign_in
+):
+    await send(gateway, job.driver, other_hauler.driver)
     driver = await sign_in(job.driver)
     (notification,) = await list_undelivered(driver)
     await driver.post("/notifications/acknowledge", json={"notificationIds": [notification["id"]]})
     assert await list_undelivered(driver) == []
-    assert await list_undelivered(await sign_in(rival.driver)) == [notification]
+    assert await list_undelivered(await sign_in(other_hauler.driver)) == [notification]
 
 
 async def test_expired_notification_is_not_delivered(factory, gateway, job, sign_in):

@@ -4,6 +4,7 @@ import pytest
 from httpx2 import AsyncClient, AsyncHTTPTransport
 
 from dev.cluster import run_cluster
+from tests.responses import get_refusal
 
 PROXY_ADDRESS = "127.0.0.2"
 FORWARDED_HTTPS = {"X-Forwarded-Proto": "https"}
@@ -34,7 +35,7 @@ async def test_https_request_from_the_proxy_reaches_its_route(send_request):
 
 async def test_plaintext_request_from_the_proxy_is_refused(send_request):
     response = await send_request(PROXY_ADDRESS, "/me", {"X-Forwarded-Proto": "http"})
-    assert (response.status_code, response.json()["code"]) == (403, "https_required")
+    assert get_refusal(response) == (403, "https_required")
 
 
 async def test_forwarded_header_from_another_address_is_ignored(send_request):

@@ -90,11 +90,11 @@ async def test_open_requests_omit_past_and_filled_ones(factory, job, get_dashboa
     assert (request["id"], request["assignedCount"]) == (str(job.request.id), 1)
 
 
-async def test_fleets_are_listed_busiest_first(factory, job, rival, get_dashboard):
-    await factory.create_ticket(rival.assignment)
+async def test_fleets_are_listed_busiest_first(factory, job, other_hauler, get_dashboard):
+    await factory.create_ticket(other_hauler.assignment)
     fleets = (await get_dashboard())["fleets"]
     activity = [(fleet["name"], fleet["loadCount"], fleet["activeTruckCount"]) for fleet in fleets]
-    assert activity == [(rival.fleet.name, 1, 1), (job.fleet.name, 0, 1)]
+    assert activity == [(other_hauler.fleet.name, 1, 1), (job.fleet.name, 0, 1)]
 
 
 async def test_removed_fleet_without_loads_is_not_listed(factory, job, get_dashboard):
@@ -107,7 +107,7 @@ async def test_new_project_has_no_setup_step_done(factory, job, get_dashboard):
     assert set(dashboard["setup"].values()) == {False}
 
 
-async def test_setup_reports_a_fleet_without_a_rate(factory, job, rival, get_dashboard):
+async def test_setup_reports_a_fleet_without_a_rate(factory, job, other_hauler, get_dashboard):
     await factory.create_rate(job.project, job.fleet)
     assert set((await get_dashboard())["setup"].values()) == {True}
 

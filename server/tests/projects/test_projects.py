@@ -119,17 +119,17 @@ async def test_closed_project_reopens(job, manager):
     assert (await manager.post(f"/projects/{job.project.id}/reopen")).json()["status"] == "active"
 
 
-async def test_list_counts_trucks_loads_and_pending_tickets(factory, job, rival, manager):
+async def test_list_counts_trucks_loads_and_pending_tickets(factory, job, other_hauler, manager):
     await factory.create_ticket(job.assignment, state="approved")
-    await factory.create_ticket(rival.assignment)
+    await factory.create_ticket(other_hauler.assignment)
     await factory.create_ticket(job.assignment, state="open")
     (project,) = (await manager.get("/projects")).json()["items"]
     assert len(project["activeTrucks"]) == 2
     assert (project["todayLoadCount"], project["pendingTicketCount"]) == (2, 1)
 
 
-async def test_list_hides_a_rivals_work_from_a_fleet(factory, job, rival, sign_in):
-    await factory.create_ticket(rival.assignment)
+async def test_list_hides_the_work_of_one_fleet_from_another(factory, job, other_hauler, sign_in):
+    await factory.create_ticket(other_hauler.assignment)
     (project,) = (await (await sign_in(job.dispatcher)).get("/projects")).json()["items"]
     assert (len(project["activeTrucks"]), project["todayLoadCount"]) == (1, 0)
 

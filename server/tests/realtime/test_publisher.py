@@ -16,10 +16,10 @@ async def test_watcher_in_the_project_room_receives_the_event(context, job, conn
     assert await manager_socket.wait_for_event("probe") == {"status": "ok"}
 
 
-async def test_rival_fleet_receives_nothing(context, job, rival, connect_socket):
-    rival_socket = await connect_socket(rival.dispatcher, job.project)
+async def test_other_fleet_receives_nothing(context, job, other_hauler, connect_socket):
+    other_fleet_socket = await connect_socket(other_hauler.dispatcher, job.project)
     await publish_to_watchers(context, job)
-    assert await rival_socket.collect_events() == []
+    assert await other_fleet_socket.collect_events() == []
 
 
 async def test_removed_user_receives_nothing_on_open_socket(context, factory, job, connect_socket):

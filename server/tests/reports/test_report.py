@@ -5,40 +5,43 @@ import pytest
 
 from loadstamp.models.accounts import Role
 from loadstamp.models.tickets import TicketState, Unit
-from tests.invoices.billing import get_instant, get_refusal
+from tests.invoices.billing import get_instant
+from tests.responses import get_refusal
 
 
 @pytest.fixture
-def get_overall(request_report):
-    async def get_overall():
+def get_overall_figures(request_report):
+    async def get_overall_figures():
         return (await request_report()).json()["overall"]
 
-    return get_overall
+    return get_overall_figures
 
 
-async def test_wait_haul_and_dump_times_come_from_the_ticket(add_ticket, get_overall):
+async def test_wait_haul_and_dump_times_come_from_the_ticket(add_ticket, get_overall_figures):
     await add_ticket("08:00 08:10 08:40 08:45")
 
-    overall = await get_overall()
+    overall = await get_overall_figures()
 
     averages = [overall[f"average{name}Seconds"] for name in ("Wait", "Haul", "Dump")]
     assert averages == [600, 1800, 300]
 
 
-async def test_last_ticket_of_a_truck_day_has_no_cycle(add_ticket, get_overall):
+async def test_last_ticket_of_a_truck_day_has_no_cycle(add_ticket, get_overall_figures):
     await add_ticket()
 
-    overall = await get_overall()
+    overall = await get_overall_figures()
 
     names = ("averageCycleSeconds", "averageReturnSeconds", "efficiencyPercent")
     assert [overall[name] for name in names] == [None, None, None]
 
 
-async def test_cycle_return_and_efficiency_come_from_the_next_ticket(add_ticket, get_overall):
+async def test_cycle_return_and_efficiency_come_from_the_next_ticket(
+    add_ticket, get_overall_figures
+):
     await add_ticket("08:00 08:08 08:23 08:27")
     await add_ticket("08:40 08:48 09:03 09:07")
 
-    overall = await get_overall()
+    overall = await get_overall_figures()
 
     assert (overall["averageCycleSeconds"], overall["averageReturnSeconds"]) == (2400, 780)
     assert overall["efficiencyPercent"] == 80
@@ -53,46 +56,52 @@ async def test_cycle_spans_midnight_utc_within_a_work_date(add_ticket, request_r
     assert (overall["loadCount"], overall["averageCycleSeconds"]) == (2, 45 * 60)
 
 
-async def test_cycle_does_not_span_trucks_or_work_dates(add_ticket, get_overall, rival):
+async def test_cycle_does_not_span_trucks_or_work_dates(
+    add_ticket, get_overall_figures, other_hauler
+):
     await add_ticket()
-    await add_ticket("09:00 09:10 09:40 09:45", hauler=rival)
+    await add_ticket("09:00 09:10 09:40 09:45", hauler=other_hauler)
     await add_ticket(work_date=date(2026, 9, 8))
 
-    assert (await get_overall())["averageCycleSeconds"] is None
+    assert (await get_overall_figures())["averageCycleSeconds"] is None
 
 
-async def test_overlapping_tickets_have_no_return_time(add_ticket, get_overall):
+async def test_overlapping_tickets_have_no_return_time(add_ticket, get_overall_figures):
     await add_ticket()
     await add_ticket()
 
-    overall = await get_overall()
+    overall = await get_overall_figures()
 
     assert (overall["averageReturnSeconds"], overall["efficiencyPercent"]) == (None, None)
 
 
-async def test_loads_per_truck_hour_divide_by_the_sum_of_spans(add_ticket, get_overall, rival):
+async def test_loads_per_truck_hour_divide_by_the_sum_of_spans(
+    add_ticket, get_overall_figures, other_hauler
+):
     await add_ticket("08:00 08:10 08:25 08:30")
     await add_ticket("09:00 09:10 09:25 09:30")
-    await add_ticket("08:00 08:10 08:25 08:30", hauler=rival)
+    await add_ticket("08:00 08:10 08:25 08:30", hauler=other_hauler)
 
-    assert (await get_overall())["loadsPerTruckHour"] == 1.5
+    assert (await get_overall_figures())["loadsPerTruckHour"] == 1.5
 
 
 @pytest.mark.parametrize(
     "values", [{"state": TicketState.OPEN}, {"closed_at": get_instant("12:00")}]
 )
-async def test_ticket_without_a_dump_is_left_out(add_ticket, get_overall, values):
+async def test_ticket_without_a_dump_is_left_out(add_ticket, get_overall_figures, values):
     await add_ticket("08:00 08:10 08:25 08:30")
     await add_ticket("09:00 11:00", **values)
 
-    overall = await get_overall()
+    overall = await get_overall_figures()
 
     names = ("loadCount", "tons", "averageWaitSeconds", "loadsPerTruckHour")
     assert [overall[name] for name in names] == [1, "18.00", 600, 2]
 
 
-async def test_fleets_and_trucks_have_their_own_figures(add_ticket, request_report, job, rival):
-    await add_ticket("08:00 08:20 08:40 08:45", hauler=rival)
+async def test_fleets_and_trucks_have_their_own_figures(
+    add_ticket, request_report, job, other_hauler
+):
+    await add_ticket("08:00 08:20 08:40 08:45", hauler=other_hauler)
     await add_ticket("08:00 08:10 08:40 08:45")
     await add_ticket("09:00 09:10 09:40 09:45")
 
@@ -100,11 +109,11 @@ async def test_fleets_and_trucks_have_their_own_figures(add_ticket, request_repo
 
     assert [(item["fleetName"], item["averageWaitSeconds"]) for item in report["fleets"]] == [
         (job.fleet.name, 600),
-        (rival.fleet.name, 1200),
+        (other_hauler.fleet.name, 1200),
     ]
     assert [(item["truckNumber"], item["loadCount"]) for item in report["trucks"]] == [
         (job.truck.number, 2),
-        (rival.truck.number, 1),
+        (other_hauler.truck.number, 1),
     ]
 
 
@@ -155,11 +164,13 @@ async def test_only_the_projects_reviewers_read_it(request_report, factory, job,
     assert statuses == [200, 403, 403, 403]
 
 
-async def test_office_entry_without_arrival_times_counts_in_no_phase(add_ticket, get_overall):
+async def test_office_entry_without_arrival_times_counts_in_no_phase(
+    add_ticket, get_overall_figures
+):
     await add_ticket("08:00 08:10 08:40 08:45")
     await add_ticket("09:10 09:10 09:50 09:50", is_office_entry=True)
 
-    overall = await get_overall()
+    overall = await get_overall_figures()
 
     phases = ("Wait", "Haul", "Dump", "Return", "Cycle")
     assert [overall[f"average{name}Seconds"] for name in phases] == [600, 1800, 300, None, 3600]

@@ -21,8 +21,8 @@ async def phone(create_phone, job):
 
 
 @pytest.fixture
-async def rival_phone(create_phone, rival):
-    return await create_phone(rival.driver, rival.assignment)
+async def other_fleet_phone(create_phone, other_hauler):
+    return await create_phone(other_hauler.driver, other_hauler.assignment)
 
 
 @pytest.fixture

@@ -28,10 +28,6 @@ def get_actions(detail):
     return [event["action"] for event in detail["history"]]
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_body(response):
     assert response.is_success, response.text
     return response.json()

@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 
 from loadstamp.models.projects import SiteType
-from tests.tickets.hauls import get_body, get_error, get_flag_codes
+from tests.responses import get_refusal
+from tests.tickets.hauls import get_body, get_flag_codes
 
 
 @pytest.fixture
@@ -74,7 +75,7 @@ async def test_invalid_correction_changes_nothing(phone, manager):
 
     for code, values in values_by_code.items():
         response = await manager.post_action(ticket, "correct", reason="Typo", **values)
-        assert get_error(response) == (422, code)
+        assert get_refusal(response) == (422, code)
 
     assert (await manager.get_json("/tickets"))["items"] == [ticket]
 
@@ -124,16 +125,18 @@ async def test_office_entry_before_the_work_date_is_refused(phone, manager, entr
 
     response = await post_entry(manager, entry | {"loadedAt": loaded_at.isoformat()})
 
-    assert get_error(response) == (422, "outside_work_date")
+    assert get_refusal(response) == (422, "outside_work_date")
 
 
-async def test_office_entry_for_another_fleet_is_refused(dispatcher, rival, entry):
-    response = await post_entry(dispatcher, entry | {"assignmentId": str(rival.assignment.id)})
+async def test_office_entry_for_another_fleet_is_refused(dispatcher, other_hauler, entry):
+    response = await post_entry(
+        dispatcher, entry | {"assignmentId": str(other_hauler.assignment.id)}
+    )
 
-    assert get_error(response) == (403, "forbidden")
+    assert get_refusal(response) == (403, "forbidden")
 
 
-async def test_dispatcher_lists_only_their_assignments_for_an_entry(dispatcher, job, rival):
+async def test_dispatcher_lists_only_their_assignments_for_an_entry(dispatcher, job, other_hauler):
     page = await dispatcher.get_json("/tickets/assignments", date=str(job.assignment.date))
 
     [assignment] = page["items"]

@@ -138,10 +138,10 @@ async def test_pdf_with_the_longest_texts_has_one_page(phone, manager, factory, 
     assert "La firma demuestra" in page.extract_text()
 
 
-async def test_another_fleet_cannot_fetch_the_pdf(phone, rival_phone):
+async def test_another_fleet_cannot_fetch_the_pdf(phone, other_fleet_phone):
     ticket = await phone.file_ticket()
 
-    assert (await rival_phone.client.get(f"/tickets/{ticket['id']}/pdf")).status_code == 403
+    assert (await other_fleet_phone.client.get(f"/tickets/{ticket['id']}/pdf")).status_code == 403
 
 
 def test_spanish_has_every_text():

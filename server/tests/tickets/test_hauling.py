@@ -12,7 +12,8 @@ from loadstamp.models.fleets import TruckVersion
 from loadstamp.models.projects import ProjectStatus, SiteType, SiteVersion
 from loadstamp.models.tickets import Ticket, TicketState
 from loadstamp.models.tracking import HaulStatus, TruckStatus
-from tests.tickets.hauls import LNG, LOAD_LAT, get_actions, get_body, get_error, get_flag_codes
+from tests.responses import get_refusal
+from tests.tickets.hauls import LNG, LOAD_LAT, get_actions, get_body, get_flag_codes
 
 
 async def test_load_opens_a_numbered_ticket(phone):
@@ -56,9 +57,14 @@ async def test_parallel_repeats_apply_each_operation_once(phone, manager):
     assert get_actions(await manager.get_detail(load)) == ["loaded", "dumped"]
 
 
-async def test_numbers_have_no_gap_under_parallel_and_refused_loads(phone, rival_phone, manager):
+async def test_numbers_have_no_gap_under_parallel_and_refused_loads(
+    phone, other_fleet_phone, manager
+):
     await asyncio.gather(
-        phone.post_load(), phone.post_load(), rival_phone.post_load(), phone.post_load(quantity=99)
+        phone.post_load(),
+        phone.post_load(),
+        other_fleet_phone.post_load(),
+        phone.post_load(quantity=99),
     )
 
     assert sorted(await manager.list_numbers()) == [1, 2]
@@ -75,19 +81,19 @@ async def test_quantity_over_one_and_a_half_capacities_is_refused(phone, factory
 
     response = await phone.post_load(quantity=24.61)
 
-    assert get_error(response) == (422, "over_capacity")
+    assert get_refusal(response) == (422, "over_capacity")
     assert response.json()["params"] == {"capacityTons": "16.40", "maxTons": "24.60"}
 
 
 @pytest.mark.parametrize("values", [{"quantity": 0}, {"material": " "}, {"loadLat": 91}])
 async def test_malformed_load_is_refused(phone, values):
-    assert get_error(await phone.post_load(**values)) == (422, "invalid_input")
+    assert get_refusal(await phone.post_load(**values)) == (422, "invalid_input")
 
 
 async def test_arrival_after_the_load_is_refused(phone):
     response = await phone.post_load(arrivedLoadAt=phone.format_time(1))
 
-    assert get_error(response) == (422, "times_out_of_order")
+    assert get_refusal(response) == (422, "times_out_of_order")
 
 
 async def test_dump_at_the_load_time_is_refused(phone):
@@ -95,7 +101,7 @@ async def test_dump_at_the_load_time_is_refused(phone):
 
     response = await phone.post_dump(await phone.file_load(), arrivedDumpAt=time, dumpedAt=time)
 
-    assert get_error(response) == (422, "dump_before_load")
+    assert get_refusal(response) == (422, "dump_before_load")
 
 
 async def test_second_open_ticket_is_refused(phone):
@@ -103,7 +109,7 @@ async def test_second_open_ticket_is_refused(phone):
 
     response = await phone.post_load(50)
 
-    assert get_error(response) == (409, "open_ticket_exists")
+    assert get_refusal(response) == (409, "open_ticket_exists")
     assert response.json()["params"] == {"ticketId": ticket["id"], "number": 1}
 
 
@@ -180,7 +186,7 @@ async def test_redirected_load_names_the_site_that_the_truck_is_in(phone, factor
 async def test_dump_site_is_refused_as_a_load_site(phone, job):
     response = await phone.post_load(loadSiteId=str(job.dump_site.id))
 
-    assert get_error(response) == (422, "invalid_site")
+    assert get_refusal(response) == (422, "invalid_site")
 
 
 async def test_late_load_uses_the_truck_as_it_was(phone, factory, job):
@@ -236,29 +242,29 @@ async def test_removed_driver_uploads_to_a_closed_project(phone, factory, job):
     assert (await phone.file_ticket())["state"] == "submitted"
 
 
-async def test_load_on_another_drivers_assignment_is_refused(phone, rival, factory):
-    response = await phone.post_load(assignmentId=str(rival.assignment.id))
+async def test_load_on_another_drivers_assignment_is_refused(phone, other_hauler, factory):
+    response = await phone.post_load(assignmentId=str(other_hauler.assignment.id))
 
-    assert get_error(response) == (403, "forbidden")
+    assert get_refusal(response) == (403, "forbidden")
     assert await factory.list_rows(select(Ticket)) == []
 
 
-async def test_another_drivers_ticket_id_reveals_nothing(phone, rival_phone):
+async def test_another_drivers_ticket_id_reveals_nothing(phone, other_fleet_phone):
     ticket = await phone.file_load()
 
-    assert (await rival_phone.post_load(id=ticket["id"])).status_code == 409
-    assert (await rival_phone.post_dump(ticket)).status_code == 403
+    assert (await other_fleet_phone.post_load(id=ticket["id"])).status_code == 409
+    assert (await other_fleet_phone.post_dump(ticket)).status_code == 403
 
 
-async def test_change_reaches_watchers_and_the_driver_but_no_rival(
-    phone, job, rival, connect_socket
+async def test_change_reaches_watchers_and_the_driver_but_no_other_fleet(
+    phone, job, other_hauler, connect_socket
 ):
     recipients = [await connect_socket(job.manager, job.project), await connect_socket(job.driver)]
-    rival_socket = await connect_socket(rival.dispatcher, job.project)
+    other_fleet_socket = await connect_socket(other_hauler.dispatcher, job.project)
 
     ticket = await phone.file_load()
 
     for socket in recipients:
         payload = await socket.wait_for_event("ticket:changed")
         assert payload == {"projectId": str(job.project.id), "ticketId": ticket["id"]}
-    assert await rival_socket.collect_events() == []
+    assert await other_fleet_socket.collect_events() == []

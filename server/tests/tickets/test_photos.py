@@ -4,7 +4,8 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from tests.tickets.hauls import create_image, get_actions, get_body, get_error
+from tests.responses import get_refusal
+from tests.tickets.hauls import create_image, get_actions, get_body
 
 ROTATED_CLOCKWISE = 6
 
@@ -26,10 +27,10 @@ async def test_photo_attaches_to_an_approved_ticket_as_a_revision(phone, manager
     assert (detail["signature"]["status"], detail["signature"]["revisionCount"]) == ("valid", 2)
 
 
-async def test_another_fleet_cannot_fetch_the_photo(phone, rival, sign_in):
+async def test_another_fleet_cannot_fetch_the_photo(phone, other_hauler, sign_in):
     ticket = get_body(await phone.post_photo(await phone.file_load(), create_image()))
 
-    response = await (await sign_in(rival.dispatcher)).get(ticket["photoUrl"])
+    response = await (await sign_in(other_hauler.dispatcher)).get(ticket["photoUrl"])
 
     assert response.status_code == 403
 
@@ -71,7 +72,7 @@ async def test_photo_over_ten_megabytes_is_refused(phone):
 
     response = await phone.post_photo(await phone.file_load(), content)
 
-    assert get_error(response) == (422, "photo_too_large")
+    assert get_refusal(response) == (422, "photo_too_large")
 
 
 @pytest.mark.parametrize(
@@ -87,7 +88,7 @@ async def test_photo_over_ten_megabytes_is_refused(phone):
 async def test_unusable_image_is_refused(phone, content):
     response = await phone.post_photo(await phone.file_load(), content)
 
-    assert get_error(response) == (422, "invalid_photo")
+    assert get_refusal(response) == (422, "invalid_photo")
 
 
 async def test_parallel_repeats_attach_one_photo(phone, manager):
@@ -103,4 +104,7 @@ async def test_photo_cannot_be_replaced(phone):
     ticket = await phone.file_ticket()
     await phone.post_photo(ticket, create_image("orange"))
 
-    assert get_error(await phone.post_photo(ticket, create_image("blue"))) == (409, "photo_exists")
+    assert get_refusal(await phone.post_photo(ticket, create_image("blue"))) == (
+        409,
+        "photo_exists",
+    )

@@ -6,17 +6,18 @@ from loadstamp.clock import get_now
 from loadstamp.models.accounts import Role
 from loadstamp.models.fleets import FleetLinkStatus
 from loadstamp.models.tickets import TicketState, Unit
-from tests.tickets.hauls import Office, get_error
+from tests.responses import get_refusal
+from tests.tickets.hauls import Office
 
 
 @pytest.fixture
-async def tickets(factory, job, rival):
-    """Tickets 1 to 4, from oldest to newest. Ticket 4 is the rival's."""
+async def tickets(factory, job, other_hauler):
+    """Tickets 1 to 4, from oldest to newest. Ticket 4 is the other fleet's."""
     rows = [
         (job, 1, {"state": TicketState.APPROVED, "scale_ticket_number": "SC-0042"}),
         (job, 2, {"flags": [{"code": "outside_shift"}], "scale_ticket_number": "004"}),
         (job, 2, {"unit": Unit.CUBIC_YARDS, "quantity": 14}),
-        (rival, 3, {"state": TicketState.OPEN}),
+        (other_hauler, 3, {"state": TicketState.OPEN}),
     ]
     for index, (hauler, day, values) in enumerate(rows):
         loaded_at = datetime(2026, 3, day, 14 + index, tzinfo=UTC)
@@ -43,12 +44,12 @@ async def test_list_applies_filters(tickets, manager, filters, expected_numbers)
     assert await manager.list_numbers(**filters) == expected_numbers
 
 
-async def test_list_filters_by_hauler(tickets, manager, rival):
+async def test_list_filters_by_hauler(tickets, manager, other_hauler):
     ids = {
-        "fleetCompanyId": rival.fleet.id,
-        "truckId": rival.truck.id,
-        "driverId": rival.driver.id,
-        "assignmentId": rival.assignment.id,
+        "fleetCompanyId": other_hauler.fleet.id,
+        "truckId": other_hauler.truck.id,
+        "driverId": other_hauler.driver.id,
+        "assignmentId": other_hauler.assignment.id,
     }
 
     for name, value in ids.items():
@@ -64,11 +65,11 @@ async def test_next_page_continues_the_list(tickets, manager):
 async def test_reversed_date_range_is_refused(manager):
     response = await manager.client.get("/tickets?startDate=2026-03-02&endDate=2026-03-01")
 
-    assert get_error(response) == (422, "reversed_date_range")
+    assert get_refusal(response) == (422, "reversed_date_range")
 
 
-async def test_fleet_and_driver_see_only_their_own_tickets(tickets, sign_in, job, rival):
-    for user in (rival.dispatcher, rival.driver):
+async def test_fleet_and_driver_see_only_their_own_tickets(tickets, sign_in, job, other_hauler):
+    for user in (other_hauler.dispatcher, other_hauler.driver):
         office = Office(await sign_in(user))
         assert await office.list_numbers(projectId=str(job.project.id)) == [4]
 
@@ -82,7 +83,10 @@ async def test_removed_fleet_still_reads_its_tickets(tickets, dispatcher, factor
 async def test_superintendent_of_another_project_is_refused(sign_in, factory, job):
     client = await sign_in(await factory.create_user(job.contractor, Role.SUPERINTENDENT))
 
-    assert get_error(await client.get(f"/tickets?projectId={job.project.id}")) == (403, "forbidden")
+    assert get_refusal(await client.get(f"/tickets?projectId={job.project.id}")) == (
+        403,
+        "forbidden",
+    )
 
 
 async def test_removed_driver_reads_nothing(phone, factory, job):
@@ -121,7 +125,7 @@ async def test_shift_across_utc_midnight_stays_on_its_work_date(phone, manager, 
     assert (day["workDate"], day["loadCount"]) == ("2026-09-07", 2)
 
 
-async def test_filter_options_hold_only_visible_fleets_and_trucks(dispatcher, job, rival):
+async def test_filter_options_hold_only_visible_fleets_and_trucks(dispatcher, job, other_hauler):
     options = await dispatcher.get_json("/tickets/filter-options", projectId=str(job.project.id))
 
     assert options["fleets"] == [{"id": str(job.fleet.id), "name": job.fleet.name}]

@@ -5,7 +5,8 @@ import pytest
 
 from loadstamp.models.accounts import Role
 from loadstamp.models.tickets import TicketState
-from tests.tickets.hauls import Office, get_actions, get_body, get_error
+from tests.responses import get_refusal
+from tests.tickets.hauls import Office, get_actions, get_body
 
 
 @pytest.fixture
@@ -31,7 +32,7 @@ async def test_approval_is_recorded_with_its_reviewer(phone, superintendent, job
 async def test_open_ticket_cannot_be_approved(phone, manager):
     response = await manager.post_action(await phone.file_load(), "approve")
 
-    assert get_error(response) == (409, "ticket_changed")
+    assert get_refusal(response) == (409, "ticket_changed")
     assert response.json()["params"] == {"state": "open"}
 
 
@@ -43,7 +44,7 @@ async def test_only_the_projects_reviewers_review(phone, sign_in, factory, job, 
     for user in (job.driver, job.dispatcher, outsider):
         office = Office(await sign_in(user))
         response = await office.post_action(ticket, action, note="No", reason="No", quantity=1)
-        assert get_error(response) == (403, "forbidden")
+        assert get_refusal(response) == (403, "forbidden")
 
 
 async def test_two_approvals_at_once_give_one_result(phone, manager, superintendent):
@@ -67,7 +68,7 @@ async def test_approval_and_dispute_at_once_give_one_result(phone, manager, supe
     )
 
     accepted, refused = sorted(responses, key=lambda response: response.status_code)
-    assert get_error(refused) == (409, "ticket_changed")
+    assert get_refusal(refused) == (409, "ticket_changed")
     assert refused.json()["params"] == {"state": get_body(accepted)["state"]}
 
 
@@ -76,7 +77,7 @@ async def test_second_overlapping_ticket_needs_a_confirmation(phone, manager):
     get_body(await manager.post_action(first, "approve"))
 
     assert (await manager.get_detail(second))["requiresOverlapConfirmation"]
-    assert get_error(await manager.post_action(second, "approve")) == (409, "overlap_unconfirmed")
+    assert get_refusal(await manager.post_action(second, "approve")) == (409, "overlap_unconfirmed")
     assert (await manager.post_action(second, "approve", confirmOverlap=True)).status_code == 200
 
 
@@ -89,15 +90,15 @@ async def test_overlapping_tickets_approved_at_once_need_one_confirmation(phone,
 
 
 async def test_bulk_approval_takes_only_counted_tickets_that_are_still_verified(
-    phone, rival_phone, manager
+    phone, other_fleet_phone, manager
 ):
     kept = await phone.file_ticket(0)
     await phone.file_ticket(30, scaleTicketNumber="77")
     disputed = await phone.file_ticket(60)
     counted = await manager.get_json("/tickets/verified")
     await manager.post_action(disputed, "dispute", note="Short")
-    await rival_phone.file_ticket(0, scaleTicketNumber="77")
-    await rival_phone.file_ticket(30)
+    await other_fleet_phone.file_ticket(0, scaleTicketNumber="77")
+    await other_fleet_phone.file_ticket(30)
 
     result = await approve_in_bulk(manager, counted["ticketIds"])
 
@@ -130,10 +131,12 @@ async def test_bulk_approval_skips_unknown_and_foreign_tickets(manager, factory)
 async def test_dispute_needs_a_note(phone, manager):
     response = await manager.post_action(await phone.file_ticket(), "dispute", note="  ")
 
-    assert get_error(response) == (422, "invalid_input")
+    assert get_refusal(response) == (422, "invalid_input")
 
 
-async def test_dispute_is_pushed_to_the_fleet_and_the_driver(phone, manager, context, job, rival):
+async def test_dispute_is_pushed_to_the_fleet_and_the_driver(
+    phone, manager, context, job, other_hauler
+):
     await manager.post_action(await phone.file_ticket(), "dispute", note="Half a load")
 
     [push] = context.push.sent_pushes
@@ -169,7 +172,7 @@ async def test_invoiced_ticket_is_final(phone, manager, update_ticket, action):
 
     response = await manager.post_action(ticket, action, note="No", reason="No", quantity=1)
 
-    assert get_error(response) == (409, "ticket_changed")
+    assert get_refusal(response) == (409, "ticket_changed")
 
 
 @pytest.mark.parametrize(
@@ -215,7 +218,7 @@ async def test_same_decision_of_another_reviewer_is_no_retry(phone, manager, sup
         ticket, "approve", expectedVersion=ticket["version"]
     )
 
-    assert get_error(response) == (409, "ticket_changed")
+    assert get_refusal(response) == (409, "ticket_changed")
 
 
 async def test_retried_bulk_approval_reports_the_same_counts(phone, manager):

@@ -112,9 +112,9 @@ async def test_upload_size_is_limited(job, phone, ping_count, status_code):
     assert (await post_pings(phone, job.assignment, *pings)).status_code == status_code
 
 
-async def test_refused_uploads_do_not_fail_the_others(job, rival, phone, list_stored_lats):
+async def test_refused_uploads_do_not_fail_the_others(job, other_hauler, phone, list_stored_lats):
     responses = await asyncio.gather(
-        post_pings(phone, rival.assignment, build_ping(lat=10)),
+        post_pings(phone, other_hauler.assignment, build_ping(lat=10)),
         post_pings(phone, job.assignment, build_ping(lat=91)),
         post_pings(phone, job.assignment, build_ping(lat=41.83)),
     )
@@ -172,10 +172,12 @@ async def create_notification(factory, user, **values):
     await factory.insert_row(Notification, defaults | subject, **values)
 
 
-async def test_reply_carries_the_drivers_undelivered_notifications(factory, job, rival, phone):
+async def test_reply_carries_the_drivers_undelivered_notifications(
+    factory, job, other_hauler, phone
+):
     await create_notification(factory, job.driver, title="Undelivered")
     await create_notification(factory, job.driver, delivered_at=get_now())
-    await create_notification(factory, rival.driver)
+    await create_notification(factory, other_hauler.driver)
     reply = (await post_pings(phone, job.assignment, build_ping())).json()
     assert [notification["title"] for notification in reply["notifications"]] == ["Undelivered"]
 

@@ -206,8 +206,8 @@ async def test_driver_cannot_start_anothers_assignment(driver, phone):
     assert (await post_start(phone, driver[1], get_time(12))).status_code == 403
 
 
-async def test_only_the_fleet_ends_its_shift(job, rival, sign_in):
-    for user in (job.manager, rival.dispatcher):
+async def test_only_the_fleet_ends_its_shift(job, other_hauler, sign_in):
+    for user in (job.manager, other_hauler.dispatcher):
         assert (
             await post_end(await sign_in(user), job.assignment, get_time(23))
         ).status_code == 403

@@ -72,7 +72,7 @@ async def test_ended_shift_leaves_the_map(job, phone, list_statuses):
     assert await list_statuses() == []
 
 
-async def test_dispatcher_sees_only_their_trucks(job, rival, sign_in):
+async def test_dispatcher_sees_only_their_trucks(job, other_hauler, sign_in):
     dispatcher = await sign_in(job.dispatcher)
     for path in (f"/projects/{job.project.id}/truck-statuses", "/truck-statuses"):
         items = (await dispatcher.get(path)).json()["items"]
@@ -99,12 +99,17 @@ async def test_watchers_receive_positions(job, phone, connect_socket, list_statu
         assert await watcher_socket.wait_for_event("truck:positions") == await list_statuses()
 
 
-async def test_rival_fleet_and_driver_receive_no_positions(job, rival, phone, connect_socket):
+async def test_other_fleet_and_driver_receive_no_positions(
+    job, other_hauler, phone, connect_socket
+):
     manager_socket = await connect_socket(job.manager, job.project)
-    sockets = [await connect_socket(user, job.project) for user in (rival.dispatcher, rival.driver)]
+    sockets = [
+        await connect_socket(user, job.project)
+        for user in (other_hauler.dispatcher, other_hauler.driver)
+    ]
     await post_pings(phone, job.assignment, build_ping())
     await manager_socket.wait_for_event("truck:positions")
-    assert [await rival_socket.collect_events() for rival_socket in sockets] == [[], []]
+    assert [await other_fleet_socket.collect_events() for other_fleet_socket in sockets] == [[], []]
 
 
 async def test_trail_holds_the_last_hour_in_time_order(job, phone, sign_in):
@@ -114,6 +119,6 @@ async def test_trail_holds_the_last_hour_in_time_order(job, phone, sign_in):
     assert [point["lat"] for point in response.json()["points"]] == [30, 5]
 
 
-async def test_rival_fleet_cannot_read_the_trail(job, rival, sign_in):
-    client = await sign_in(rival.dispatcher)
+async def test_other_fleet_cannot_read_the_trail(job, other_hauler, sign_in):
+    client = await sign_in(other_hauler.dispatcher)
     assert (await client.get(f"/assignments/{job.assignment.id}/trail")).status_code == 403

@@ -13,7 +13,8 @@ from loadstamp.models.base import Base
 from loadstamp.models.tickets import Ticket
 from loadstamp.users.deletion import anonymize_deleted_users
 from tests.invoices.billing import confirm_preview
-from tests.sign_in import get_refusal, travel_forward
+from tests.responses import get_refusal
+from tests.sign_in import travel_forward
 from tests.tracking.driving import build_ping, post_pings, post_status
 
 NAME = "Zenobia Quillfeather"

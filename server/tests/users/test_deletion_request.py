@@ -1,7 +1,7 @@
 from loadstamp.clock import get_now
 from loadstamp.models.accounts import Role, User
 from loadstamp.models.dispatch import Assignment
-from tests.sign_in import get_refusal
+from tests.responses import get_refusal
 
 PATH = "/me/deletion-request"
 
@@ -53,9 +53,9 @@ async def test_a_driver_cannot_name_a_successor(job, sign_in):
     assert response.status_code == 403
 
 
-async def test_former_memberships_are_flagged_too(job, rival, sign_in, factory):
+async def test_former_memberships_are_flagged_too(job, other_hauler, sign_in, factory):
     former = await factory.create_user(
-        rival.fleet, Role.DRIVER, email=job.driver.email, removed_at=get_now()
+        other_hauler.fleet, Role.DRIVER, email=job.driver.email, removed_at=get_now()
     )
 
     await (await sign_in(job.driver)).post(PATH)

@@ -3,7 +3,8 @@ from sqlalchemy import select
 
 from loadstamp.models.accounts import Role
 from loadstamp.models.fleets import FleetLink, FleetLinkStatus
-from tests.sign_in import NEW_EMAIL, get_refusal
+from tests.responses import get_refusal
+from tests.sign_in import NEW_EMAIL
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from loadstamp.models.accounts import Locale
-from tests.sign_in import NEW_EMAIL, get_refusal, travel_forward
+from tests.responses import get_refusal
+from tests.sign_in import NEW_EMAIL, travel_forward
 
 
 @pytest.fixture
@@ -118,8 +119,8 @@ async def test_a_revoked_invite_is_refused_and_unlisted(dispatcher, invite, visi
 
 
 @pytest.mark.parametrize("action", ["resend", "revoke"])
-async def test_another_company_cannot_change_an_invite(invite, rival, sign_in, action):
-    client = await sign_in(rival.dispatcher)
+async def test_another_company_cannot_change_an_invite(invite, other_hauler, sign_in, action):
+    client = await sign_in(other_hauler.dispatcher)
 
     assert (await client.post(f"/invites/{invite['id']}/{action}")).status_code == 403
 

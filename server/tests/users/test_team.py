@@ -4,7 +4,8 @@ import pytest
 
 from loadstamp.models.accounts import Role
 from loadstamp.models.dispatch import Assignment
-from tests.sign_in import get_refusal, travel_forward
+from tests.responses import get_refusal
+from tests.sign_in import travel_forward
 
 
 def remove_member(client, user):
@@ -72,13 +73,15 @@ async def test_a_removed_driver_uploads_for_seven_days(
 
 
 @pytest.mark.usefixtures("removed_driver")
-async def test_a_removed_driver_joins_another_fleet_as_a_new_user(job, rival, sign_in, visitor):
+async def test_a_removed_driver_joins_another_fleet_as_a_new_user(
+    job, other_hauler, sign_in, visitor
+):
     body = {"email": job.driver.email, "role": "driver"}
-    invite = (await (await sign_in(rival.dispatcher)).post("/invites", json=body)).json()
+    invite = (await (await sign_in(other_hauler.dispatcher)).post("/invites", json=body)).json()
 
     response = await visitor.sign_up(job.driver.email, inviteCode=invite["inviteCode"])
 
-    assert response.json()["user"]["companyId"] == str(rival.fleet.id)
+    assert response.json()["user"]["companyId"] == str(other_hauler.fleet.id)
     assert response.json()["user"]["id"] != str(job.driver.id)
 
 
