@@ -1,28 +1,18 @@
-import socket
 import ssl
 from contextlib import ExitStack
 from dataclasses import replace
-from email import message_from_bytes, policy
 
 import pytest
 import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
+from dev.cluster import Mailbox, find_free_port
 from loadstamp.gateways.mail import Mail, MailError
 from loadstamp.gateways.smtp import SmtpMailer, SmtpSettings
 
 HOST = "127.0.0.1"
 MAIL = Mail("drew@example.com", "Tu código", "Código 123456", "<p>Código 123456</p>")
-
-
-class Mailbox:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
 
 
 def create_server_context(authority, host=HOST):
@@ -48,8 +38,7 @@ def create_mailer(authority, mailbox, tmp_path):
     authority.cert_pem.write_to_path(ca_file)
 
     def create_mailer(server_options, **settings):
-        with socket.create_server((HOST, 0)) as listener:
-            port = listener.getsockname()[1]
+        port = find_free_port()
         controller = Controller(mailbox, hostname=HOST, port=port, **server_options)
         controller.start()
         stack.callback(controller.stop)
@@ -71,7 +60,7 @@ async def test_text_and_html_arrive(create_mailer, authority, mailbox, security,
 
     await mailer.send(MAIL)
 
-    [message] = mailbox.messages
+    [message] = mailbox.mails
     assert (message["To"], message["Subject"]) == (MAIL.recipient, MAIL.subject)
     assert [part.get_content().strip() for part in message.iter_parts()] == [MAIL.text, MAIL.html]
 
@@ -107,7 +96,7 @@ async def test_an_unverified_server_gets_nothing(create_mailer, authority, mailb
     with pytest.raises(MailError):
         await create_mailer(create_options(authority)).send(MAIL)
 
-    assert mailbox.messages == []
+    assert mailbox.mails == []
 
 
 async def test_a_line_break_in_the_subject_adds_no_header(create_mailer, authority, mailbox):
@@ -115,4 +104,4 @@ async def test_a_line_break_in_the_subject_adds_no_header(create_mailer, authori
 
     await mailer.send(replace(MAIL, subject="Join Example\r\nBcc: other@example.com"))
 
-    assert mailbox.messages[0]["Subject"] == "Join Example Bcc: other@example.com"
+    assert mailbox.mails[0]["Subject"] == "Join Example Bcc: other@example.com"
