@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Coordinates } from '@/domain/coordinates';
 import type { TicketDraft } from '@/domain/ticketOperations';
 import type { Fetch } from '@/services/api/client';
+import type { PhotoService } from '@/services/photos/types';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage/types';
 import { createSession, type Session, type User } from '@/store/session';
@@ -22,6 +23,7 @@ interface PhoneOptions extends Partial<EngineOptions> {
   apiUrl?: string;
   fetch: Fetch;
   storage?: KeyValueStorage;
+  secretStorage?: KeyValueStorage;
   /** The first reading of the phone's clock, which then moves only when a test moves it. */
   now?: number;
 }
@@ -29,7 +31,7 @@ interface PhoneOptions extends Partial<EngineOptions> {
 /** A driver's phone under plain Node: the app's real session and engine on fake devices. */
 export class DriverPhone {
   readonly storage: KeyValueStorage;
-  readonly secretStorage = new MemoryStorage();
+  readonly secretStorage: KeyValueStorage;
   readonly location = new FakeLocation();
   readonly photos = new FakePhotos();
   readonly deliveredNotifications: unknown[] = [];
@@ -43,6 +45,7 @@ export class DriverPhone {
 
   constructor(private readonly options: PhoneOptions) {
     this.storage = options.storage ?? new MemoryStorage();
+    this.secretStorage = options.secretStorage ?? new MemoryStorage();
     this.now = options.now ?? Date.now();
     this.launch();
   }
@@ -66,17 +69,27 @@ export class DriverPhone {
           ? Promise.reject(new TypeError('Offline'))
           : this.options.fetch(request, init),
       );
-    const storage: KeyValueStorage = {
-      getItem: (key) => whileAlive(() => this.storage.getItem(key)),
-      setItem: (key, value) => whileAlive(() => this.storage.setItem(key, value)),
-      removeItem: (key) => whileAlive(() => this.storage.removeItem(key)),
-      getAllKeys: () => whileAlive(() => this.storage.getAllKeys()),
+    const bindStorage = (target: KeyValueStorage): KeyValueStorage => ({
+      getItem: (key) => whileAlive(() => target.getItem(key)),
+      setItem: (key, value) => whileAlive(() => target.setItem(key, value)),
+      removeItem: (key) => whileAlive(() => target.removeItem(key)),
+      getAllKeys: () => whileAlive(() => target.getAllKeys()),
+    });
+    const storage = bindStorage(this.storage);
+    const secretStorage = bindStorage(this.secretStorage);
+    const photos: PhotoService = {
+      getPhotoUri: this.photos.getPhotoUri,
+      capturePhoto: () => whileAlive(this.photos.capturePhoto),
+      recoverPhoto: () => whileAlive(this.photos.recoverPhoto),
+      readPhoto: (name) => whileAlive(() => this.photos.readPhoto(name)),
+      deletePhoto: (name) => whileAlive(() => this.photos.deletePhoto(name)),
+      postForm: (url, form, init) => whileAlive(() => this.photos.postForm(url, form, init)),
     };
     this.connectivity = new FakeConnectivity();
     this.realtime = new FakeSocket();
     this.photos.fetch = (request) => fetch(request, { signal: request.signal });
 
-    const { connectivity, realtime, location, photos, secretStorage } = this;
+    const { connectivity, realtime, location } = this;
     const services: Partial<Services> = {
       ...{ fetch, storage, secretStorage, connectivity, realtime, location, photos },
       apiUrl: this.options.apiUrl ?? 'https://api.example.com',
