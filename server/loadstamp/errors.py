@@ -103,6 +103,14 @@ def add_error_handlers(app: FastAPI) -> None:
         )
         return await handle_api_error(request, invalid_input)
 
+    @app.exception_handler(exc.DataError)
+    @app.exception_handler(psycopg.DataError)
+    async def handle_data_error(request: Request, error: Exception) -> JSONResponse:
+        # A phone retries a 500 without limit, and this value would be refused every time.
+        logger.error("PostgreSQL refused a value with %s.", describe_error(error))
+        refusal = InvalidInputError("invalid_input", "A value is outside its column's range.")
+        return await handle_api_error(request, refusal)
+
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         return await handle_api_error(request, report_database_error(error))
 

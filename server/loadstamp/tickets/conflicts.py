@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from loadstamp.models.projects import Project
 from loadstamp.models.tickets import Ticket
 from loadstamp.tickets.flags import ConflictCode
 
@@ -43,7 +44,17 @@ def is_overlapping(ticket: Ticket) -> ColumnElement[bool]:
 
 
 def has_same_photo(ticket: Ticket) -> ColumnElement[bool]:
-    return false() if ticket.photo_sha256 is None else Ticket.photo_sha256 == ticket.photo_sha256
+    """Match within the ticket's fleet or contractor, so that a flag reveals no stranger's work."""
+    if ticket.photo_sha256 is None:
+        return false()
+    contractor_id = (
+        select(Project.company_id).where(Project.id == ticket.project_id).correlate(None)
+    )
+    project_ids = select(Project.id).where(Project.company_id == contractor_id.scalar_subquery())
+    return and_(
+        Ticket.photo_sha256 == ticket.photo_sha256,
+        or_(Ticket.fleet_company_id == ticket.fleet_company_id, Ticket.project_id.in_(project_ids)),
+    )
 
 
 def has_same_scale_ticket(ticket: Ticket) -> ColumnElement[bool]:

@@ -16,7 +16,7 @@ from loadstamp.tickets.documents import (
     render_verification_page,
 )
 from loadstamp.tickets.links import get_verification_url
-from loadstamp.tickets.photos import find_photo_file
+from loadstamp.tickets.photo_storage import find_photo_file
 from loadstamp.tickets.read_routes import VisibleTicket
 from loadstamp.tickets.reading import fetch_ticket
 from loadstamp.tickets.revisions import fetch_labels, verify_ticket

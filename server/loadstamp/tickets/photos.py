@@ -1,6 +1,5 @@
 import asyncio
 from hashlib import sha256
-from pathlib import Path
 from uuid import UUID
 
 from fastapi import UploadFile
@@ -11,8 +10,7 @@ from loadstamp.context import AppContext
 from loadstamp.errors import ConflictError, InvalidInputError
 from loadstamp.files import write_durably
 from loadstamp.models.accounts import User
-from loadstamp.models.tickets import Ticket, TicketAction
-from loadstamp.settings import Settings
+from loadstamp.models.tickets import TicketAction
 from loadstamp.tickets.hauling import select_driven_tickets
 from loadstamp.tickets.lifecycle import commit_tickets, revise_ticket
 from loadstamp.tickets.photo_encoding import encode_clean_jpeg
@@ -47,10 +45,3 @@ async def attach_photo(
     elif ticket.photo_sha256 != photo_sha256:
         raise ConflictError("photo_exists", f"Ticket {ticket.id} already has another photo.")
     await commit_tickets(context, db, [ticket])
-
-
-async def find_photo_file(settings: Settings, ticket: Ticket) -> Path | None:
-    if ticket.photo_path is None:
-        return None
-    path = settings.photo_directory / ticket.photo_path
-    return path if await asyncio.to_thread(path.is_file) else None

@@ -16,7 +16,7 @@ from loadstamp.schemas import CalendarDate, Page
 from loadstamp.tickets.detail import fetch_ticket_detail
 from loadstamp.tickets.filters import FilteredTickets, check_project_access
 from loadstamp.tickets.office_entries import fetch_assignment_page
-from loadstamp.tickets.photos import find_photo_file
+from loadstamp.tickets.photo_storage import find_photo_file
 from loadstamp.tickets.reading import (
     fetch_counts,
     fetch_day_totals,

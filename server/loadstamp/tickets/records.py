@@ -139,7 +139,10 @@ def has_valid_signature(settings: Settings, revision: TicketRevision) -> bool:
 
 
 def verify_revisions(
-    settings: Settings, ticket: Ticket, revisions: Sequence[TicketRevision]
+    settings: Settings,
+    ticket: Ticket,
+    revisions: Sequence[TicketRevision],
+    photo_file_sha256: str | None,
 ) -> Verification:
     """Check the chain of `revisions`, oldest first, and compare the last with `ticket`."""
     if not revisions and ticket.state == TicketState.OPEN:
@@ -155,6 +158,8 @@ def verify_revisions(
         return Verification(SignatureStatus.ALTERED)
 
     signed_facts, facts = records[-1].facts, build_facts(ticket)
+    if photo_file_sha256 not in (None, signed_facts["photoSha256"]):
+        facts["photoSha256"] = photo_file_sha256
     is_erased = ticket.location_salt is None and not any(facts[name] for name in LOCATION_FACTS)
     altered_fields = [
         name

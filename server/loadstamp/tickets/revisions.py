@@ -12,6 +12,7 @@ from loadstamp.models.accounts import Company
 from loadstamp.models.projects import Project
 from loadstamp.models.tickets import Ticket, TicketAction, TicketRevision
 from loadstamp.settings import Settings
+from loadstamp.tickets.photo_storage import compute_photo_sha256
 from loadstamp.tickets.records import (
     Facts,
     RecordLabels,
@@ -91,4 +92,7 @@ async def sign_revision(
 
 
 async def verify_ticket(db: AsyncSession, settings: Settings, ticket: Ticket) -> Verification:
-    return verify_revisions(settings, ticket, await list_revisions(db, ticket))
+    revisions = await list_revisions(db, ticket)
+    return verify_revisions(
+        settings, ticket, revisions, await compute_photo_sha256(settings, ticket)
+    )

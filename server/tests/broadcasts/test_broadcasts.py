@@ -60,11 +60,12 @@ async def test_recipients_have_a_current_or_upcoming_assignment(
     factory, job, send, list_broadcasts, day_offset, end_reason, is_recipient
 ):
     driver = await factory.create_user(job.fleet, Role.DRIVER)
+    work_date = job.request.date + timedelta(days=day_offset)
+    sites = (job.load_site, job.dump_site)
     await factory.create_assignment(
-        job.request,
+        await factory.create_request(job.project, *sites, [job.fleet], date=work_date),
         job.truck,
         driver,
-        date=job.request.date + timedelta(days=day_offset),
         state=AssignmentState.ENDED if end_reason else AssignmentState.ASSIGNED,
         end_reason=end_reason,
     )

@@ -123,6 +123,16 @@ async def test_photo_that_two_fleets_upload_at_once_flags_both(phone, rival_phon
         assert flags == [{"code": "duplicate_photo", "otherTicketNumber": None}]
 
 
+async def test_photo_of_unrelated_companies_is_no_duplicate(phone, create_phone, factory):
+    other_job = await factory.create_job()
+    other_phone = await create_phone(other_job.driver, other_job.assignment)
+    await other_phone.post_photo(await other_phone.file_ticket(), create_image())
+
+    ticket = get_body(await phone.post_photo(await phone.file_ticket(), create_image()))
+
+    assert ticket["flags"] == []
+
+
 async def test_similar_photos_are_no_duplicates(phone, manager):
     await phone.post_photo(await phone.file_ticket(0), create_image("orange"))
     await phone.post_photo(await phone.file_ticket(40), create_image("darkorange"))

@@ -197,3 +197,13 @@ async def test_correction_after_erasure_keeps_the_findings(phone, manager, erase
     detail = await manager.get_detail(ticket)
     assert (get_flag_codes(detail), detail["track"]) == (["off_site"], [])
     assert detail["signature"]["status"] == "valid"
+
+
+async def test_photo_replaced_on_disk_is_reported(phone, manager, context):
+    ticket = get_body(await phone.post_photo(await phone.file_ticket(), create_image("orange")))
+    [path] = context.settings.photo_directory.rglob(f"{ticket['id']}.jpg")
+
+    path.write_bytes(create_image("blue"))
+
+    signature = (await manager.get_detail(ticket))["signature"]
+    assert (signature["status"], signature["alteredFields"]) == ("altered", ["photoSha256"])
