@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { toInstant, toWallClock, type CalendarDate } from './dates';
 import { formatHundredths } from './decimals';
 import { createHundredthsSchema, nameSchema, noteSchema } from './fieldSchemas';
-import { MAX_SCALE_TICKET_NUMBER_LENGTH, UNITS } from './ticketRules';
+import { UNITS } from './ticketRules';
 import type { Schemas } from '@/services/api/client';
 
 const TIME_FIELDS = ['arrivedLoadAt', 'loadedAt', 'arrivedDumpAt', 'dumpedAt', 'closedAt'] as const;

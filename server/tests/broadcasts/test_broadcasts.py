@@ -36,13 +36,13 @@ def mark_read(sign_in):
 
 
 async def test_urgent_broadcast_is_pushed_to_each_driver_in_their_language(
-    context, factory, job, rival, send
+    context, factory, job, other_hauler, send
 ):
-    await factory.update_row(rival.driver, locale=Locale.ES)
+    await factory.update_row(other_hauler.driver, locale=Locale.ES)
     await send(urgent=True)
     assert {push.title: (push.user_ids, push.urgent) for push in context.push.sent_pushes} == {
         "Urgent: Route 9 Widening": ([job.driver.id], True),
-        "Urgente: Route 9 Widening": ([rival.driver.id], True),
+        "Urgente: Route 9 Widening": ([other_hauler.driver.id], True),
     }
 
 
@@ -78,9 +78,9 @@ async def test_driver_on_last_nights_shift_is_a_recipient(factory, job, send):
     assert (await send())["recipientCount"] == 1
 
 
-async def test_audience_counts_each_current_driver_once(factory, job, rival, manager):
+async def test_audience_counts_each_current_driver_once(factory, job, other_hauler, manager):
     await factory.create_assignment(job.request, job.truck, job.driver)
-    await factory.update_row(rival.driver, removed_at=get_now())
+    await factory.update_row(other_hauler.driver, removed_at=get_now())
     reply = await manager.get(f"/projects/{job.project.id}/broadcast-audience")
     assert reply.json() == {"recipientCount": 1}
 
@@ -110,26 +110,26 @@ async def test_failed_push_keeps_the_broadcast(context, job, send, list_broadcas
     assert [item["id"] for item in await list_broadcasts(job.driver)] == [broadcast["id"]]
 
 
-async def test_history_shows_who_has_read(job, rival, send, mark_read, list_broadcasts):
+async def test_history_shows_who_has_read(job, other_hauler, send, mark_read, list_broadcasts):
     await mark_read(job.driver, await send())
     (broadcast,) = await list_broadcasts(job.manager)
     assert (broadcast["readBy"], broadcast["recipientCount"]) == ([str(job.driver.id)], 2)
 
 
 async def test_driver_learns_nothing_of_other_recipients(
-    job, rival, send, mark_read, list_broadcasts
+    job, other_hauler, send, mark_read, list_broadcasts
 ):
-    await mark_read(rival.driver, await send())
+    await mark_read(other_hauler.driver, await send())
     (broadcast,) = await list_broadcasts(job.driver)
     assert (broadcast["readBy"], broadcast["recipientCount"]) == ([], 1)
 
 
-async def test_recipients_who_have_not_read_come_first(job, rival, manager, send, mark_read):
+async def test_recipients_who_have_not_read_come_first(job, other_hauler, manager, send, mark_read):
     broadcast = await send()
     await mark_read(job.driver, broadcast)
     recipients = (await manager.get(f"/broadcasts/{broadcast['id']}/recipients")).json()["items"]
     assert [(row["name"], row["readAt"] is None) for row in recipients] == [
-        (rival.driver.name, True),
+        (other_hauler.driver.name, True),
         (job.driver.name, False),
     ]
 

@@ -111,11 +111,12 @@ async def test_same_number_from_another_scale_is_no_duplicate(phone, factory, jo
     assert ticket["flags"] == []
 
 
-async def test_photo_that_two_fleets_upload_at_once_flags_both(phone, rival_phone, manager):
-    first, second = await phone.file_ticket(), await rival_phone.file_ticket()
+async def test_photo_that_two_fleets_upload_at_once_flags_both(phone, other_fleet_phone, manager):
+    first, second = await phone.file_ticket(), await other_fleet_phone.file_ticket()
 
     await asyncio.gather(
-        phone.post_photo(first, create_image()), rival_phone.post_photo(second, create_image())
+        phone.post_photo(first, create_image()),
+        other_fleet_phone.post_photo(second, create_image()),
     )
 
     for ticket in (first, second):
