@@ -1,25 +1,30 @@
-from sqlalchemy import select
+from uuid import UUID
+
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import (
     is_current_member,
     select_visible_assignments,
+    select_visible_projects,
+    select_visible_rates,
     select_visible_tickets,
 )
-from loadstamp.fleets.link_queries import describe_link
+from loadstamp.fleets.link_queries import describe_fleet_project, describe_link
 from loadstamp.fleets.schemas import (
     FleetAssignmentOut,
     FleetContactOut,
     FleetLinkDetailOut,
+    FleetProjectOut,
     TruckOut,
 )
 from loadstamp.fleets.trucks import TRUCK_SORT_KEY, select_current_trucks
 from loadstamp.load_totals import LOAD_TOTAL_COLUMNS, LoadTotalsOut
 from loadstamp.models.accounts import Role, User
 from loadstamp.models.dispatch import Assignment
-from loadstamp.models.fleets import FleetLink, FleetLinkStatus, Truck
+from loadstamp.models.fleets import FleetLink, FleetLinkStatus, Rate, Truck
 from loadstamp.models.projects import Project
-from loadstamp.models.tickets import Ticket
+from loadstamp.models.tickets import Ticket, TicketState
 from loadstamp.projects.activity import IS_ACTIVE_ASSIGNMENT, IS_COMPLETED_LOAD
 
 
@@ -33,6 +38,26 @@ async def list_dispatchers(db: AsyncSession, link: FleetLink) -> list[FleetConta
         .order_by(User.name)
     )
     return [FleetContactOut.model_validate(dispatcher) for dispatcher in dispatchers]
+
+
+async def list_former_projects(
+    db: AsyncSession, user: User, link: FleetLink, listed_ids: list[UUID]
+) -> list[FleetProjectOut]:
+    """List the projects that the fleet has left with approved tickets, which still need a rate."""
+    has_unbilled_ticket = exists().where(
+        Ticket.project_id == Project.id,
+        Ticket.fleet_company_id == link.fleet_company_id,
+        Ticket.state == TicketState.APPROVED,
+    )
+    projects = await db.scalars(
+        select_visible_projects(user)
+        .where(Project.company_id == link.contractor_id, Project.id.not_in(listed_ids))
+        .where(has_unbilled_ticket)
+        .order_by(Project.name)
+    )
+    fleet_rates = select_visible_rates(user).where(Rate.fleet_company_id == link.fleet_company_id)
+    rates = (await db.scalars(fleet_rates)).all()
+    return [describe_fleet_project(link, project, rates) for project in projects]
 
 
 async def describe_link_detail(db: AsyncSession, user: User, link: FleetLink) -> FleetLinkDetailOut:
@@ -65,8 +90,10 @@ async def describe_link_detail(db: AsyncSession, user: User, link: FleetLink) ->
         .where(Ticket.fleet_company_id == link.fleet_company_id, IS_COMPLETED_LOAD)
         .where(Ticket.project_id.in_(project_ids))
     )
+    summary = await describe_link(db, user, link)
+    summary.projects += await list_former_projects(db, user, link, summary.project_ids)
     return FleetLinkDetailOut(
-        **dict(await describe_link(db, user, link)),
+        **dict(summary),
         dispatchers=await list_dispatchers(db, link),
         trucks=[TruckOut.model_validate(truck) for truck in trucks],
         active_assignments=[FleetAssignmentOut.model_validate(row) for row in assignments],

@@ -122,6 +122,7 @@ class FleetContactOut(Schema):
 
 
 class FleetLinkDetailOut(FleetLinkOut):
+    # Here `projects` also holds those that the fleet has left with unbilled tickets.
     dispatchers: list[FleetContactOut]
     # The trucks that were assigned to the contractor's projects.
     trucks: list[TruckOut]

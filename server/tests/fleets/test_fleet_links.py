@@ -6,6 +6,7 @@ from sqlalchemy import select
 from loadstamp.models.accounts import Invite
 from loadstamp.models.dispatch import Assignment, AssignmentState
 from loadstamp.models.projects import SiteType
+from loadstamp.models.tickets import TicketState
 
 EMAIL = {"dispatcherEmail": "dana@example.com"}
 
@@ -113,6 +114,18 @@ async def test_project_still_lists_an_unlinked_fleet_that_worked_on_it(job, mana
     await manager.put(f"{link_path}/projects", json={"projectIds": []})
     reply = await manager.get("/fleet-links", params={"projectId": str(job.project.id)})
     assert [link["id"] for link in reply.json()["items"]] == [str(job.fleet_link.id)]
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_count"), [(TicketState.APPROVED, 1), (TicketState.INVOICED, 0)]
+)
+async def test_detail_keeps_an_unlinked_project_while_it_has_unbilled_tickets(
+    factory, job, manager, link_path, state, expected_count
+):
+    await factory.create_ticket(job.assignment, state=state)
+    await manager.put(f"{link_path}/projects", json={"projectIds": []})
+    detail = (await manager.get(link_path)).json()
+    assert (detail["projectIds"], len(detail["projects"])) == ([], expected_count)
 
 
 async def test_list_counts_each_fleets_trucks_and_loads(factory, job, other_hauler, manager):

@@ -45,6 +45,7 @@ export const fleets = {
     none: 'No projects',
     noActive: 'You have no active project. You can add this fleet to one later.',
     closed: 'Closed',
+    former: 'Taken off, with loads to invoice',
     withdrawalWarning:
       'On the projects you unchecked, this fleet’s shifts end now and its assignments are cancelled.',
   },

@@ -52,6 +52,7 @@ export const fleets: typeof english = {
     none: 'Sin proyectos',
     noActive: 'No tienes proyectos activos. Podrás agregar esta flota a uno más adelante.',
     closed: 'Cerrado',
+    former: 'Ya no participa; tiene cargas por facturar',
     withdrawalWarning:
       'En los proyectos que desmarcaste, los turnos de esta flota terminan ahora y sus asignaciones se cancelan.',
   },

@@ -63,6 +63,7 @@ export function FleetProjects({ link }: LinkProps) {
                 ? formatRate(project.rate)
                 : t(fleetCompanyId ? 'fleets.rate.none' : 'fleets.rate.afterJoining'),
               project.status === 'closed' && t('fleets.projects.closed'),
+              !link.projectIds.includes(project.id) && t('fleets.projects.former'),
             )}
             onPress={fleetCompanyId ? () => setRatedProject(project) : undefined}
           />
