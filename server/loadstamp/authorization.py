@@ -182,8 +182,9 @@ def is_reviewer_of(project_id: UUID | SQLColumnExpression[UUID]) -> ColumnElemen
     """Match the users who are managers of the project's company or its superintendents."""
     company_id = select(Project.company_id).where(Project.id == project_id).scalar_subquery()
     member_ids = select(ProjectMember.user_id).where(ProjectMember.project_id == project_id)
-    return or_(
-        and_(User.role == Role.MANAGER, User.company_id == company_id), User.id.in_(member_ids)
+    # With the company outside the OR, PostgreSQL uses its index instead of reading every user.
+    return and_(
+        User.company_id == company_id, or_(User.role == Role.MANAGER, User.id.in_(member_ids))
     )
 
 

@@ -1,11 +1,12 @@
 """Socket events and notifications about requests. Call these functions after the commit."""
 
+from collections.abc import Collection, Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, select
 
-from loadstamp.authorization import is_reviewer_of
+from loadstamp.authorization import select_recipient_session_ids
 from loadstamp.context import AppContext
 from loadstamp.dispatch.schemas import RequestChangedEvent
 from loadstamp.dispatch.texts import DispatchMessage, compose_request_text
@@ -16,9 +17,10 @@ from loadstamp.models.fleets import FleetLink, FleetLinkProject, FleetLinkStatus
 from loadstamp.models.notifications import SubjectType
 from loadstamp.models.projects import Project
 from loadstamp.notifications.sending import notify_users
+from loadstamp.realtime.recipients import RecipientSelect, select_reviewers_by_project
 
 
-def select_project_fleet_ids(project_id: UUID) -> Select[UUID | None]:
+def select_project_fleet_ids(project_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID | None]:
     return (
         select(FleetLink.fleet_company_id)
         .join(FleetLinkProject)
@@ -41,13 +43,33 @@ def is_requested_dispatcher(
     return and_(User.role == Role.DISPATCHER, User.company_id.in_(fleet_ids))
 
 
-async def publish_request_change(context: AppContext, request: TruckRequest) -> None:
+def select_dispatchers_by_request(request_ids: Collection[UUID]) -> RecipientSelect:
+    return (
+        select_recipient_session_ids(User.role == Role.DISPATCHER)
+        .join(RequestFleet, RequestFleet.fleet_company_id == User.company_id)
+        .join(TruckRequest, TruckRequest.id == RequestFleet.request_id)
+        .where(
+            TruckRequest.id.in_(request_ids),
+            User.company_id.in_(select_project_fleet_ids(TruckRequest.project_id)),
+        )
+        .add_columns(TruckRequest.id)
+    )
+
+
+async def publish_request_changes(context: AppContext, requests: Sequence[TruckRequest]) -> None:
     """Emit `request:changed` to the reviewers' project rooms and the dispatchers' own rooms."""
-    project_id = request.project_id
-    event = RequestChangedEvent(request_id=request.id, project_id=project_id, state=request.state)
-    publish = partial(context.publisher.publish_event, "request:changed", event)
-    await publish(is_reviewer_of(project_id), project_id=project_id)
-    await publish(is_requested_dispatcher(request))
+    reviewers, dispatchers = await context.publisher.fetch_recipients(
+        select_reviewers_by_project({request.project_id for request in requests}),
+        select_dispatchers_by_request([request.id for request in requests]),
+    )
+    for request in requests:
+        event = RequestChangedEvent(
+            request_id=request.id, project_id=request.project_id, state=request.state
+        )
+        data = event.model_dump(mode="json")
+        emit = partial(context.publisher.emit_to_sessions, "request:changed", data)
+        emit(reviewers[request.project_id], request.project_id)
+        emit(dispatchers[request.id], None)
 
 
 async def notify_about_request(
@@ -57,14 +79,12 @@ async def notify_about_request(
     request: TruckRequest,
     project: Project,
     *,
-    subject: Subject | None = None,
     name: str = "",
     reason: str = "",
 ) -> None:
-    """Push `message`. A tap opens `subject`, which defaults to `request`."""
     await notify_users(
         context,
         audience,
-        subject or Subject(SubjectType.REQUEST, request.id),
+        Subject(SubjectType.REQUEST, request.id),
         partial(compose_request_text, message, request, project.name, name=name, reason=reason),
     )

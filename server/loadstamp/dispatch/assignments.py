@@ -1,9 +1,10 @@
 """Assigns, replaces and unassigns a fleet's trucks and drivers."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import (
@@ -13,7 +14,7 @@ from loadstamp.authorization import (
     select_visible_trucks,
 )
 from loadstamp.context import AppContext
-from loadstamp.dispatch.announcements import notify_about_request, publish_request_change
+from loadstamp.dispatch.announcements import publish_request_changes
 from loadstamp.dispatch.fill import count_assigned_trucks, update_request_states
 from loadstamp.dispatch.requests import (
     lock_request,
@@ -21,7 +22,7 @@ from loadstamp.dispatch.requests import (
     require_uncancelled_request,
 )
 from loadstamp.dispatch.schemas import Pairing
-from loadstamp.dispatch.texts import DispatchMessage
+from loadstamp.dispatch.texts import DispatchMessage, compose_request_text
 from loadstamp.dispatch.withdrawal import announce_withdrawal, withdraw_assignments
 from loadstamp.errors import ConflictError, ForbiddenError, InvalidInputError
 from loadstamp.gateways.push import Subject
@@ -36,6 +37,7 @@ from loadstamp.models.dispatch import (
 from loadstamp.models.fleets import Truck
 from loadstamp.models.notifications import SubjectType
 from loadstamp.models.projects import Project
+from loadstamp.notifications.sending import Notice, send_notices
 from loadstamp.tracking.shifts import FINAL_END_REASONS, end_assignments, publish_assignment_changes
 
 
@@ -109,21 +111,33 @@ async def find_stored_ids(
     }
 
 
-async def notify_driver(
+async def announce_assignments(
     context: AppContext,
     dispatcher: User,
-    assignment: Assignment,
-    message: DispatchMessage,
     request: TruckRequest,
     project: Project,
-    truck_number: str = "",
+    messages: Mapping[Assignment, DispatchMessage | None],
+    truck_numbers: Mapping[UUID, str],
 ) -> None:
-    """Notify the driver of `assignment`, unless `dispatcher` is that driver."""
-    audience = and_(User.id == assignment.driver_id, User.id != dispatcher.id)
-    subject = Subject(SubjectType.ASSIGNMENT, assignment.id)
-    await notify_about_request(
-        context, audience, message, request, project, subject=subject, name=truck_number
-    )
+    """Publish the changes, and push each message to its driver unless that is `dispatcher`."""
+    await publish_request_changes(context, [request])
+    await publish_assignment_changes(context, list(messages))
+    notices = [
+        Notice(
+            [assignment.driver_id],
+            Subject(SubjectType.ASSIGNMENT, assignment.id),
+            partial(
+                compose_request_text,
+                message,
+                request,
+                project.name,
+                name=truck_numbers.get(assignment.truck_id, ""),
+            ),
+        )
+        for assignment, message in messages.items()
+        if message is not None and assignment.driver_id != dispatcher.id
+    ]
+    await send_notices(context, notices)
 
 
 async def assign_trucks(
@@ -152,12 +166,8 @@ async def assign_trucks(
     assignments = await add_assignments(db, dispatcher, request, new_pairings)
     await db.commit()
 
-    await publish_request_change(context, request)
-    await publish_assignment_changes(context, assignments)
-    message = DispatchMessage.ASSIGNMENT_CREATED
-    for assignment in assignments:
-        number = truck_numbers[assignment.truck_id]
-        await notify_driver(context, dispatcher, assignment, message, request, project, number)
+    messages = dict.fromkeys(assignments, DispatchMessage.ASSIGNMENT_CREATED)
+    await announce_assignments(context, dispatcher, request, project, messages, truck_numbers)
     return assignment_ids
 
 
@@ -190,22 +200,19 @@ async def replace_pairing(
 
     project = await db.get_one(Project, request.project_id)
     require_active_project(project)
-    number = (await fetch_truck_numbers(db, dispatcher, [pairing]))[pairing.truck_id]
+    truck_numbers = await fetch_truck_numbers(db, dispatcher, [pairing])
     await end_assignments(db, Assignment.id == previous.id, EndReason.REPLACED)
     (successor,) = await add_assignments(db, dispatcher, request, [pairing])
     await db.commit()
 
-    await publish_request_change(context, request)
-    await publish_assignment_changes(context, [previous, successor])
     if successor.driver_id == previous.driver_id:
-        messages = [(successor, DispatchMessage.ASSIGNMENT_CHANGED)]
+        messages = {previous: None, successor: DispatchMessage.ASSIGNMENT_CHANGED}
     else:
-        messages = [
-            (previous, DispatchMessage.ASSIGNMENT_WITHDRAWN),
-            (successor, DispatchMessage.ASSIGNMENT_CREATED),
-        ]
-    for assignment, message in messages:
-        await notify_driver(context, dispatcher, assignment, message, request, project, number)
+        messages = {
+            previous: DispatchMessage.ASSIGNMENT_WITHDRAWN,
+            successor: DispatchMessage.ASSIGNMENT_CREATED,
+        }
+    await announce_assignments(context, dispatcher, request, project, messages, truck_numbers)
     return successor.id
 
 

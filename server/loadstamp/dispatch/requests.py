@@ -17,7 +17,7 @@ from loadstamp.context import AppContext
 from loadstamp.dispatch.announcements import (
     is_requested_dispatcher,
     notify_about_request,
-    publish_request_change,
+    publish_request_changes,
     select_project_fleet_ids,
 )
 from loadstamp.dispatch.schemas import TruckRequestCreate
@@ -94,7 +94,7 @@ async def send_request(
     )
     await db.commit()
 
-    await publish_request_change(context, request)
+    await publish_request_changes(context, [request])
     await notify_about_request(
         context, is_requested_dispatcher(request), DispatchMessage.REQUEST_CREATED, request, project
     )
@@ -123,7 +123,7 @@ async def cancel_request(
     await db.commit()
 
     await announce_withdrawal(context, withdrawn)
-    await publish_request_change(context, request)
+    await publish_request_changes(context, [request])
     audience = or_(
         is_requested_dispatcher(request, include_declined=False),
         User.id.in_(active_driver_ids.all()),
@@ -150,7 +150,7 @@ async def decline_request(
     fleet = await db.get_one(Company, dispatcher.company_id)
     await db.commit()
 
-    await publish_request_change(context, request)
+    await publish_request_changes(context, [request])
     await notify_about_request(
         context,
         is_reviewer_of(project.id),

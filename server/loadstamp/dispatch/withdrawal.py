@@ -1,18 +1,21 @@
 """Cancels assignments when their request, project, fleet, truck or driver goes away."""
 
 from collections.abc import Sequence
+from functools import partial
 
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.context import AppContext
-from loadstamp.dispatch.announcements import notify_about_request, publish_request_change
+from loadstamp.dispatch.announcements import publish_request_changes
 from loadstamp.dispatch.fill import update_request_states
-from loadstamp.dispatch.texts import DispatchMessage
+from loadstamp.dispatch.texts import DispatchMessage, compose_request_text
 from loadstamp.dispatch.validity import is_current_request
-from loadstamp.models.accounts import User
+from loadstamp.gateways.push import Subject
 from loadstamp.models.dispatch import Assignment, AssignmentState, EndReason, Shift, TruckRequest
+from loadstamp.models.notifications import SubjectType
 from loadstamp.models.projects import Project
+from loadstamp.notifications.sending import Notice, send_notices
 from loadstamp.tracking.shifts import end_assignments, publish_assignment_changes
 
 
@@ -60,14 +63,17 @@ async def announce_withdrawal(context: AppContext, assignments: Sequence[Assignm
                 )
             )
         )
+    requests, notices = [], []
     for request, project, is_current in rows:
-        await publish_request_change(context, request)
         # An unstarted assignment on a past date no longer concerns its driver.
         driver_ids = [
             assignment.driver_id
             for assignment in assignments
             if assignment.request_id == request.id and (is_current or assignment.id in started_ids)
         ]
-        await notify_about_request(
-            context, User.id.in_(driver_ids), DispatchMessage.ASSIGNMENT_WITHDRAWN, request, project
-        )
+        message = DispatchMessage.ASSIGNMENT_WITHDRAWN
+        compose_text = partial(compose_request_text, message, request, project.name)
+        notices.append(Notice(driver_ids, Subject(SubjectType.REQUEST, request.id), compose_text))
+        requests.append(request)
+    await publish_request_changes(context, requests)
+    await send_notices(context, notices)

@@ -14,6 +14,15 @@ class Subject:
     id: UUID
 
 
+@dataclass(frozen=True)
+class Push:
+    user_ids: Sequence[UUID]
+    title: str
+    body: str
+    subject: Subject
+    urgent: bool = False
+
+
 class PushGateway(Protocol):
     async def register(self, user_id: UUID, device_token: str) -> None: ...
 
@@ -25,4 +34,7 @@ class PushGateway(Protocol):
         *,
         subject: Subject,
         urgent: bool = False,
-    ) -> None: ...
+    ) -> None:
+        await self.send_batch([Push(user_ids, title, body, subject, urgent)])
+
+    async def send_batch(self, pushes: Sequence[Push]) -> None: ...

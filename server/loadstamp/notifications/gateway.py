@@ -5,14 +5,26 @@ from sqlalchemy.dialects.postgresql import insert
 
 from loadstamp.clock import get_now
 from loadstamp.context import SessionFactory
-from loadstamp.gateways.push import Subject
-from loadstamp.models.accounts import User
+from loadstamp.gateways.push import Push, PushGateway
 from loadstamp.models.notifications import DeviceToken, Notification
 from loadstamp.notifications.schemas import NotificationOut
 from loadstamp.realtime.publisher import Publisher
+from loadstamp.realtime.recipients import select_sessions_by_user
 
 
-class StoredPushGateway:
+def build_notification(push: Push) -> NotificationOut:
+    return NotificationOut(
+        id=uuid4(),
+        title=push.title,
+        body=push.body,
+        urgent=push.urgent,
+        subject_type=push.subject.type,
+        subject_id=push.subject.id,
+        created_at=get_now(),
+    )
+
+
+class StoredPushGateway(PushGateway):
     """Stores each notification and emits it on the socket.
 
     Until a phone acknowledges it, ping replies and `GET /notifications` carry it too.
@@ -32,26 +44,18 @@ class StoredPushGateway:
             )
             await db.commit()
 
-    async def send(
-        self,
-        user_ids: Sequence[UUID],
-        title: str,
-        body: str,
-        *,
-        subject: Subject,
-        urgent: bool = False,
-    ) -> None:
-        notification = NotificationOut(
-            id=uuid4(),
-            title=title,
-            body=body,
-            urgent=urgent,
-            subject_type=subject.type,
-            subject_id=subject.id,
-            created_at=get_now(),
-        )
-        values = notification.model_dump(by_alias=False)
+    async def send_batch(self, pushes: Sequence[Push]) -> None:
+        deliveries = [(build_notification(push), push.user_ids) for push in pushes]
         async with self._open_session() as db:
-            db.add_all(Notification(user_id=user_id, **values) for user_id in user_ids)
+            for notification, user_ids in deliveries:
+                values = notification.model_dump(by_alias=False)
+                db.add_all(Notification(user_id=user_id, **values) for user_id in user_ids)
             await db.commit()
-        await self._publisher.publish_event("notification:new", notification, User.id.in_(user_ids))
+
+        [sessions_by_user] = await self._publisher.fetch_recipients(
+            select_sessions_by_user({user_id for push in pushes for user_id in push.user_ids})
+        )
+        for notification, user_ids in deliveries:
+            session_ids = set().union(*(sessions_by_user[user_id] for user_id in user_ids))
+            data = notification.model_dump(mode="json")
+            self._publisher.emit_to_sessions("notification:new", data, session_ids, None)

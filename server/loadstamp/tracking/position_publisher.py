@@ -1,20 +1,17 @@
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Uuid, any_, literal
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
-from sqlalchemy.orm import aliased
+from sqlalchemy.ext.asyncio import AsyncEngine
 
-from loadstamp.authorization import is_dispatcher_of, is_reviewer_of, select_recipient_session_ids
-from loadstamp.models.accounts import User
 from loadstamp.models.dispatch import Assignment
-from loadstamp.models.projects import Project
 from loadstamp.realtime.publisher import Publisher
+from loadstamp.realtime.recipients import select_dispatchers_by_fleet, select_reviewers_by_project
 from loadstamp.tracking.queries import list_truck_statuses, select_truck_statuses
 
 logger = logging.getLogger(__name__)
@@ -23,36 +20,8 @@ POSITIONS_EVENT = "truck:positions"
 PUBLISH_INTERVAL_S = 0.25
 
 
-async def group_session_ids(connection: AsyncConnection, query: Any) -> dict[UUID, list[UUID]]:
-    """Group the rows `(session_id, key)` of `query` by key."""
-    session_ids_by_key: defaultdict[UUID, list[UUID]] = defaultdict(list)
-    for session_id, key in await connection.execute(query):
-        session_ids_by_key[key].append(session_id)
-    return session_ids_by_key
-
-
-async def get_reviewer_sessions_by_project(
-    connection: AsyncConnection, project_ids: Collection[UUID]
-) -> dict[UUID, list[UUID]]:
-    project = aliased(Project)
-    query = (
-        select_recipient_session_ids(is_reviewer_of(project.id))
-        .join(project, project.company_id == User.company_id)
-        .where(project.id.in_(project_ids))
-        .add_columns(project.id)
-    )
-    return await group_session_ids(connection, query)
-
-
-async def get_dispatcher_sessions_by_fleet(
-    connection: AsyncConnection, fleet_company_ids: Collection[UUID]
-) -> dict[UUID, list[UUID]]:
-    query = select_recipient_session_ids(is_dispatcher_of(fleet_company_ids))
-    return await group_session_ids(connection, query.add_columns(User.company_id))
-
-
 class PositionPublisher:
-    """Emits the trucks that pinged as one list per project, with three queries an interval."""
+    """Emits the trucks that pinged as one list per project, with two queries an interval."""
 
     def __init__(self, engine: AsyncEngine, publisher: Publisher) -> None:
         self._engine = engine
@@ -85,12 +54,10 @@ class PositionPublisher:
             statuses = await list_truck_statuses(
                 connection, select_truck_statuses().where(is_pending)
             )
-            reviewer_sessions = await get_reviewer_sessions_by_project(
-                connection, {status.project_id for status in statuses}
-            )
-            dispatcher_sessions = await get_dispatcher_sessions_by_fleet(
-                connection, {status.fleet_company_id for status in statuses}
-            )
+        reviewers, dispatchers = await self._publisher.fetch_recipients(
+            select_reviewers_by_project({status.project_id for status in statuses}),
+            select_dispatchers_by_fleet({status.fleet_company_id for status in statuses}),
+        )
 
         items_by_project: defaultdict[UUID, list[Any]] = defaultdict(list)
         items_by_project_and_fleet: defaultdict[tuple[UUID, UUID], list[Any]] = defaultdict(list)
@@ -100,8 +67,8 @@ class PositionPublisher:
             items_by_project_and_fleet[status.project_id, status.fleet_company_id].append(item)
 
         for project_id, items in items_by_project.items():
-            session_ids = reviewer_sessions.get(project_id, [])
+            session_ids = reviewers[project_id]
             self._publisher.emit_to_sessions(POSITIONS_EVENT, items, session_ids, project_id)
         for (project_id, fleet_company_id), items in items_by_project_and_fleet.items():
-            session_ids = dispatcher_sessions.get(fleet_company_id, [])
+            session_ids = dispatchers[fleet_company_id]
             self._publisher.emit_to_sessions(POSITIONS_EVENT, items, session_ids, project_id)

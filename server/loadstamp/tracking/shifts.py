@@ -7,14 +7,13 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.authorization import is_watcher_of
 from loadstamp.clock import get_now
 from loadstamp.context import AppContext
 from loadstamp.dispatch.validity import is_assignment_in_force
-from loadstamp.models.accounts import User
 from loadstamp.models.dispatch import SHIFT_TIMEOUT, Assignment, AssignmentState, EndReason, Shift
 from loadstamp.models.projects import Project
 from loadstamp.models.tracking import INITIAL_STATUS
+from loadstamp.realtime.recipients import select_work_parties
 from loadstamp.tracking.positions import MAX_CLOCK_LEAD
 from loadstamp.tracking.schemas import AssignmentStateOut
 from loadstamp.tracking.statuses import set_live_status
@@ -210,10 +209,12 @@ async def publish_assignment_changes(
     context: AppContext, assignments: Sequence[Assignment]
 ) -> None:
     """Emit `assignment:changed` to each driver and the watchers, in their sessions' own rooms."""
+    if not assignments:
+        return
+    publisher, parties = context.publisher, select_work_parties(assignments)
+    reviewers, dispatchers, drivers = await publisher.fetch_recipients(*parties)
     for assignment in assignments:
-        audience = or_(
-            User.id == assignment.driver_id,
-            is_watcher_of(assignment.project_id, assignment.fleet_company_id),
-        )
-        payload = AssignmentStateOut.model_validate(assignment)
-        await context.publisher.publish_event("assignment:changed", payload, audience)
+        watchers = reviewers[assignment.project_id] | dispatchers[assignment.fleet_company_id]
+        session_ids = watchers | drivers[assignment.driver_id]
+        data = AssignmentStateOut.model_validate(assignment).model_dump(mode="json")
+        publisher.emit_to_sessions("assignment:changed", data, session_ids, None)

@@ -19,7 +19,7 @@ def failing_call():
 
 
 async def test_publishing_does_not_wait_for_a_frozen_redis(context, job, sign_in, monkeypatch):
-    monkeypatch.setattr("loadstamp.realtime.publisher.EMIT_TIMEOUT_S", 10 * EVENT_TIMEOUT_S)
+    monkeypatch.setattr("loadstamp.realtime.redis_manager.PUBLISH_TIMEOUT_S", 10 * EVENT_TIMEOUT_S)
     await sign_in(job.manager)
     # The kernel accepts connections to this socket, and nothing ever answers them.
     with socket.create_server(("127.0.0.1", 0)) as listener:
