@@ -92,6 +92,8 @@ class Ticket(Entity):
             "loaded_at",
             postgresql_include=["fleet_company_id"],
         ),
+        # Its keys repeat, so it is small enough to count a whole project's tickets.
+        Index(None, "project_id", "state"),
         Index(None, "fleet_company_id", "state"),
         Index(
             "ix_tickets_flagged",

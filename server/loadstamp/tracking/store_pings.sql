@@ -1,13 +1,8 @@
 -- Authorizes and stores the ping uploads of many phones in one statement.
 -- Returns a row for each upload that it accepts.
+-- Each LIMIT 1 keeps a lookup on its index. As a plain join, it would read the whole table.
 WITH upload AS MATERIALIZED (
-    SELECT
-        input.*,
-        users.id AS user_id,
-        users.removed_at IS NULL AS is_member,
-        assignments.state,
-        assignments.ended_at,
-        assignments.end_reason
+    SELECT input.*, driver.*
     FROM json_to_recordset(CAST(:uploads AS json)) AS input (
         upload_index integer,
         session_id uuid,
@@ -16,16 +11,27 @@ WITH upload AS MATERIALIZED (
         is_authorized boolean,
         is_late boolean,
         pings json
-    )
-    JOIN auth_sessions ON auth_sessions.id = input.session_id
-    JOIN users ON users.id = auth_sessions.user_id
-    JOIN assignments ON assignments.id = input.assignment_id AND assignments.driver_id = users.id
-    WHERE input.is_authorized OR (
-        auth_sessions.revoked_at IS NULL
-        AND auth_sessions.last_used_at >= :earliest_session_use
-        AND users.removed_at IS NULL
-        AND users.deletion_requested_at IS NULL
-    )
+    ),
+    LATERAL (
+        SELECT
+            users.id AS user_id,
+            users.removed_at IS NULL AS is_member,
+            assignments.state,
+            assignments.ended_at,
+            assignments.end_reason
+        FROM auth_sessions
+        JOIN users ON users.id = auth_sessions.user_id
+        JOIN assignments ON assignments.driver_id = users.id
+        WHERE auth_sessions.id = input.session_id
+            AND assignments.id = input.assignment_id
+            AND (input.is_authorized OR (
+                auth_sessions.revoked_at IS NULL
+                AND auth_sessions.last_used_at >= :earliest_session_use
+                AND users.removed_at IS NULL
+                AND users.deletion_requested_at IS NULL
+            ))
+        LIMIT 1
+    ) AS driver
 ),
 
 inserted_ping AS (
@@ -33,13 +39,14 @@ inserted_ping AS (
     SELECT upload.assignment_id, "recordedAt", lat, lng, "accuracyM", mocked
     FROM upload, json_to_recordset(upload.pings) AS ping (
         "recordedAt" timestamptz, lat float8, lng float8, "accuracyM" float8, mocked boolean
-    )
-    WHERE EXISTS (
+    ),
+    LATERAL (
         SELECT FROM shifts
         WHERE shifts.assignment_id = upload.assignment_id
             AND "recordedAt" BETWEEN shifts.started_at
                 AND coalesce(shifts.ended_at, shifts.started_at + :shift_timeout)
-    )
+        LIMIT 1
+    ) AS covering_shift
     -- Every process locks rows in the same order, which rules out a deadlock between them.
     ORDER BY 1, 2
     ON CONFLICT DO NOTHING
@@ -59,14 +66,18 @@ changed_status AS (
     SELECT DISTINCT ON (upload.assignment_id)
         upload.assignment_id,
         :initial_status,
-        shifts.started_at,
+        open_shift.started_at,
         lat,
         lng,
         -- A slightly fast clock must not block the pings that follow.
         CASE WHEN recorded_at > :now THEN :now ELSE recorded_at END,
         location_issue
     FROM upload
-    JOIN shifts ON shifts.assignment_id = upload.assignment_id AND shifts.ended_at IS NULL
+    CROSS JOIN LATERAL (
+        SELECT started_at FROM shifts
+        WHERE shifts.assignment_id = upload.assignment_id AND shifts.ended_at IS NULL
+        LIMIT 1
+    ) AS open_shift
     LEFT JOIN latest_ping ON latest_ping.assignment_id = upload.assignment_id
     ORDER BY upload.assignment_id, upload.upload_index DESC
     ON CONFLICT (assignment_id) DO UPDATE SET

@@ -861,6 +861,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tickets_photo_sha256"), "tickets", ["photo_sha256"], unique=False)
     op.create_index(
+        op.f("ix_tickets_project_id_state"), "tickets", ["project_id", "state"], unique=False
+    )
+    op.create_index(
         op.f("ix_tickets_project_id_state_work_date_loaded_at"),
         "tickets",
         ["project_id", "state", "work_date", "loaded_at"],
@@ -1062,6 +1065,7 @@ def downgrade() -> None:
         table_name="tickets",
         postgresql_include=["fleet_company_id"],
     )
+    op.drop_index(op.f("ix_tickets_project_id_state"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_photo_sha256"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_fleet_company_id_work_date_loaded_at"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_fleet_company_id_state"), table_name="tickets")
