@@ -143,7 +143,14 @@ def select_visible_fleet_links(user: User) -> Select[FleetLink]:
             link_ids = select(FleetLinkProject.fleet_link_id).where(
                 FleetLinkProject.project_id.in_(select_visible_project_ids(user))
             )
-            scope = FleetLink.id.in_(link_ids.correlate(None))
+            has_hauled = exists().where(
+                Assignment.fleet_company_id == FleetLink.fleet_company_id,
+                Assignment.project_id.in_(select_visible_project_ids(user)),
+            )
+            scope = and_(
+                FleetLink.contractor_id == user.company_id,
+                or_(FleetLink.id.in_(link_ids.correlate(None)), has_hauled.correlate(FleetLink)),
+            )
         case Role.DISPATCHER:
             scope = FleetLink.fleet_company_id == user.company_id
         case Role.DRIVER:

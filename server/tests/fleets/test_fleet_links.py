@@ -150,3 +150,9 @@ async def test_detail_shows_only_the_work_for_this_contractor(
 
 async def test_other_fleet_cannot_read_a_link(other_hauler, sign_in, link_path):
     assert (await (await sign_in(other_hauler.dispatcher)).get(link_path)).status_code == 403
+
+
+async def test_superintendent_still_sees_a_fleet_that_left_their_project(job, sign_in, manager):
+    path = f"/fleet-links/{job.fleet_link.id}"
+    (await manager.post(f"{path}/remove")).raise_for_status()
+    assert (await (await sign_in(job.superintendent)).get(path)).status_code == 200
