@@ -4,6 +4,7 @@ import gc
 
 import uvicorn
 from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from loadstamp.app import MAX_BODY_BYTES, create_app
 from loadstamp.gateways.production import create_production_gateways
@@ -30,7 +31,7 @@ def create_production_app(settings: ProductionSettings) -> FastAPI:
     return app
 
 
-def serve_app(app: FastAPI, settings: ProductionSettings) -> None:
+def serve_app(app: ASGIApp, settings: ProductionSettings) -> None:
     # A full collection over the imported modules would stall ping ingest.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
@@ -45,6 +46,8 @@ def serve_app(app: FastAPI, settings: ProductionSettings) -> None:
         ws_max_size=MAX_BODY_BYTES,
         # Compression costs about 40 KB of memory for each socket.
         ws_per_message_deflate=False,
+        # Socket.IO has a heartbeat of its own.
+        ws_ping_interval=None,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
         server_header=False,

@@ -66,8 +66,7 @@ async def publish_request_changes(context: AppContext, requests: Sequence[TruckR
         event = RequestChangedEvent(
             request_id=request.id, project_id=request.project_id, state=request.state
         )
-        data = event.model_dump(mode="json")
-        emit = partial(context.publisher.emit_to_sessions, "request:changed", data)
+        emit = partial(context.publisher.emit_to_sessions, "request:changed", event)
         emit(reviewers[request.project_id], request.project_id)
         emit(dispatchers[request.id], None)
 

@@ -57,5 +57,4 @@ class StoredPushGateway(PushGateway):
         )
         for notification, user_ids in deliveries:
             session_ids = set().union(*(sessions_by_user[user_id] for user_id in user_ids))
-            data = notification.model_dump(mode="json")
-            self._publisher.emit_to_sessions("notification:new", data, session_ids, None)
+            self._publisher.emit_to_sessions("notification:new", notification, session_ids, None)

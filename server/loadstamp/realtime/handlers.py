@@ -49,13 +49,13 @@ def add_event_handler(
             return build_refusal(error)
         except TRANSIENT_DATABASE_ERRORS as error:
             return build_refusal(report_database_error(error))
-        return {"data": reply.model_dump(mode="json")}
+        return {"data": reply}
 
     server.on(event, handle_event)
 
 
 def build_refusal(error: ApiError) -> dict[str, Any]:
-    return {"error": error.body.model_dump(), "status": error.status_code}
+    return {"error": error.body, "status": error.status_code}
 
 
 def parse_body(body_type: type[BodyT], data: Any) -> BodyT:

@@ -1,8 +1,7 @@
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import Collection
-from typing import Any
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 import socketio
@@ -11,11 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from loadstamp.authorization import select_recipient_session_ids
 from loadstamp.models.accounts import AuthSession
+from loadstamp.realtime.packets import JsonPacket
 from loadstamp.realtime.recipients import RecipientSelect
 from loadstamp.realtime.redis_manager import BatchingRedisManager
 from loadstamp.schemas import Schema
 
 logger = logging.getLogger(__name__)
+
+Payload = Schema | Sequence[Schema]
 
 
 def get_room_name(session_id: UUID, project_id: UUID | None = None) -> str:
@@ -31,6 +33,7 @@ class Publisher:
         self._redis_manager = BatchingRedisManager(redis_url) if redis_url else None
         self.server = socketio.AsyncServer(
             async_mode="asgi",
+            serializer=JsonPacket,
             transports=["websocket"],
             # The handshake carries a bearer token and no cookie, so any origin is safe.
             cors_allowed_origins="*",
@@ -52,7 +55,7 @@ class Publisher:
         query = select_recipient_session_ids(audience).add_columns(AuthSession.user_id)
         [sessions_by_user] = await self.fetch_recipients(query)
         session_ids = set().union(*sessions_by_user.values())
-        self.emit_to_sessions(event, payload.model_dump(mode="json"), session_ids, project_id)
+        self.emit_to_sessions(event, payload, session_ids, project_id)
 
     async def fetch_recipients(self, *queries: RecipientSelect) -> list[dict[UUID, set[UUID]]]:
         """Return the session ids of each query by key, with an empty set for any other key.
@@ -70,9 +73,9 @@ class Publisher:
         return recipients
 
     def emit_to_sessions(
-        self, event: str, data: Any, session_ids: Collection[UUID], project_id: UUID | None
+        self, event: str, payload: Payload, session_ids: Collection[UUID], project_id: UUID | None
     ) -> None:
-        """Emit the JSON value `data` in the background.
+        """Emit `payload` in the background.
 
         `session_ids` must come from `select_recipient_session_ids`, and must not be cached.
         """
@@ -80,13 +83,13 @@ class Publisher:
         if not session_ids:
             return
         rooms = [get_room_name(session_id, project_id) for session_id in session_ids]
-        task = asyncio.create_task(self._emit_to_rooms(event, data, rooms))
+        task = asyncio.create_task(self._emit_to_rooms(event, payload, rooms))
         self._emit_tasks.add(task)
         task.add_done_callback(self._emit_tasks.discard)
 
-    async def _emit_to_rooms(self, event: str, data: Any, rooms: list[str]) -> None:
+    async def _emit_to_rooms(self, event: str, payload: Payload, rooms: list[str]) -> None:
         try:
-            await self.server.emit(event, data, to=rooms)
+            await self.server.emit(event, payload, to=rooms)
         except Exception as error:
             logger.warning("Emitting %s failed: %s.", event, type(error).__name__)
 

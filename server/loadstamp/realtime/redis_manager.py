@@ -17,17 +17,24 @@ class BatchingRedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
     """Publishes together, on one connection, the messages that arrived during the last publish.
 
     It drops what a stalled Redis delivers late, because a recipient may have lost access since.
-    `_publish` and `_listen` are the two methods that Socket.IO documents for a subclass.
     """
 
     def __init__(self, redis_url: str) -> None:
         super().__init__(redis_url)
         self._pending_messages: list[dict[str, Any]] = []
         self._task: asyncio.Task[None] | None = None
+        self._delivery_tasks: set[asyncio.Task[None]] = set()
 
     async def close(self) -> None:
+        await asyncio.gather(*self._delivery_tasks)
         if self._task is not None:
             await self._task
+
+    async def _handle_emit(self, message: dict[str, Any]) -> None:
+        """Deliver in the background: awaiting each message makes a busy process fall behind."""
+        task = asyncio.create_task(super()._handle_emit(message))
+        self._delivery_tasks.add(task)
+        task.add_done_callback(self._delivery_tasks.discard)
 
     async def _publish(self, data: dict[str, Any]) -> None:
         self._pending_messages.append(data)

@@ -27,10 +27,10 @@ async def publish_ticket_change(context: AppContext, tickets: Iterable[TicketRef
     publisher, parties = context.publisher, select_work_parties(tickets)
     reviewers, dispatchers, drivers = await publisher.fetch_recipients(*parties)
     for (project_id, fleet_company_id), group in groups.items():
-        data = TicketChangedEvent(
+        event = TicketChangedEvent(
             project_id=project_id, ticket_id=group[0].id if len(group) == 1 else None
-        ).model_dump(mode="json")
+        )
         watcher_sessions = reviewers[project_id] | dispatchers[fleet_company_id]
         driver_sessions = set().union(*(drivers[ticket.driver_id] for ticket in group))
-        publisher.emit_to_sessions(TICKET_CHANGED, data, watcher_sessions, project_id)
-        publisher.emit_to_sessions(TICKET_CHANGED, data, driver_sessions, None)
+        publisher.emit_to_sessions(TICKET_CHANGED, event, watcher_sessions, project_id)
+        publisher.emit_to_sessions(TICKET_CHANGED, event, driver_sessions, None)

@@ -1,4 +1,5 @@
 import asyncio
+import time
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import timedelta
@@ -25,6 +26,8 @@ STORE_PINGS = text(Path(__file__).with_name("store_pings.sql").read_text())
 # A ping that is older than this on arrival may belong to a ticket that was already checked.
 LATE_PING_AGE = timedelta(seconds=10)
 MAX_NOTIFICATIONS_PER_REPLY = 20
+# Bounds the CPU time of commits when pings arrive one at a time.
+MIN_COMMIT_INTERVAL_S = 0.02
 
 
 @dataclass(frozen=True, slots=True)
@@ -110,6 +113,7 @@ class PingWriter:
     async def _write_pending_uploads(self) -> None:
         while self._pending_uploads:
             batch, self._pending_uploads = self._pending_uploads, []
+            next_commit_at = time.monotonic() + MIN_COMMIT_INTERVAL_S
             try:
                 stored_by_index = await self._write_batch(batch)
             except Exception as error:
@@ -120,6 +124,7 @@ class PingWriter:
                 for index, pending in enumerate(batch):
                     if not pending.result.cancelled():
                         pending.result.set_result(stored_by_index.get(index))
+            await asyncio.sleep(next_commit_at - time.monotonic())
 
     async def _write_batch(self, batch: list[PendingUpload]) -> dict[int, StoredUpload]:
         async with self._engine.connect() as connection:

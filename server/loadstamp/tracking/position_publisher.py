@@ -2,7 +2,6 @@ import asyncio
 import logging
 from collections import defaultdict
 from collections.abc import Iterable
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Uuid, any_, literal
@@ -13,6 +12,7 @@ from loadstamp.models.dispatch import Assignment
 from loadstamp.realtime.publisher import Publisher
 from loadstamp.realtime.recipients import select_dispatchers_by_fleet, select_reviewers_by_project
 from loadstamp.tracking.queries import list_truck_statuses, select_truck_statuses
+from loadstamp.tracking.schemas import TruckStatusOut
 
 logger = logging.getLogger(__name__)
 
@@ -59,12 +59,13 @@ class PositionPublisher:
             select_dispatchers_by_fleet({status.fleet_company_id for status in statuses}),
         )
 
-        items_by_project: defaultdict[UUID, list[Any]] = defaultdict(list)
-        items_by_project_and_fleet: defaultdict[tuple[UUID, UUID], list[Any]] = defaultdict(list)
+        items_by_project: defaultdict[UUID, list[TruckStatusOut]] = defaultdict(list)
+        items_by_project_and_fleet: defaultdict[tuple[UUID, UUID], list[TruckStatusOut]] = (
+            defaultdict(list)
+        )
         for status in statuses:
-            item = status.model_dump(mode="json")
-            items_by_project[status.project_id].append(item)
-            items_by_project_and_fleet[status.project_id, status.fleet_company_id].append(item)
+            items_by_project[status.project_id].append(status)
+            items_by_project_and_fleet[status.project_id, status.fleet_company_id].append(status)
 
         for project_id, items in items_by_project.items():
             session_ids = reviewers[project_id]

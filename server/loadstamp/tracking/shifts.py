@@ -216,5 +216,5 @@ async def publish_assignment_changes(
     for assignment in assignments:
         watchers = reviewers[assignment.project_id] | dispatchers[assignment.fleet_company_id]
         session_ids = watchers | drivers[assignment.driver_id]
-        data = AssignmentStateOut.model_validate(assignment).model_dump(mode="json")
-        publisher.emit_to_sessions("assignment:changed", data, session_ids, None)
+        payload = AssignmentStateOut.model_validate(assignment)
+        publisher.emit_to_sessions("assignment:changed", payload, session_ids, None)
