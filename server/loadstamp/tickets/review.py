@@ -3,7 +3,18 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, func, insert, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    any_,
+    func,
+    insert,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import get_visible, select_visible_tickets
@@ -95,6 +106,10 @@ async def apply_approval(
     await publish_ticket_change(context, [ticket])
 
 
+def has_id_in(ticket_ids: Sequence[UUID]) -> ColumnElement[bool]:
+    return Ticket.id == any_(literal(ticket_ids, ARRAY(Uuid)))
+
+
 async def apply_bulk_approval(
     context: AppContext, db: AsyncSession, reviewer: User, ticket_ids: Sequence[UUID]
 ) -> BulkApprovalOut:
@@ -102,11 +117,10 @@ async def apply_bulk_approval(
 
     The count includes those that `reviewer` had approved, so that a retry gets the same reply.
     """
-    is_named = Ticket.id == any_(literal(ticket_ids, ARRAY(Uuid)))
     locked = (
         select_visible_tickets(reviewer)
         .with_only_columns(Ticket.id)
-        .where(is_named, is_ready_for_bulk_approval)
+        .where(has_id_in(ticket_ids), is_ready_for_bulk_approval)
         .order_by(Ticket.id)
         .with_for_update(of=Ticket, key_share=True)
         .cte("locked")
@@ -131,8 +145,12 @@ async def apply_bulk_approval(
     }
     events = insert(TicketEvent).from_select(list(event_values), select(*event_values.values()))
     rows = (await db.execute(select(approved).add_cte(events.cte("events")))).all()
-    own_approvals = select_last_changed_by(reviewer, TicketAction.APPROVED).where(is_named)
-    count = (await db.scalars(own_approvals.with_only_columns(func.count(Ticket.id)))).one()
+    other_ids = list(set(ticket_ids) - {row.id for row in rows})
+    own_approvals = select_last_changed_by(reviewer, TicketAction.APPROVED).where(
+        has_id_in(other_ids)
+    )
+    repeats = await db.scalars(own_approvals.with_only_columns(func.count(Ticket.id)))
+    count = len(rows) + repeats.one()
     await db.commit()
     await publish_ticket_change(context, rows)
     return BulkApprovalOut(approved_count=count, skipped_count=len(set(ticket_ids)) - count)
