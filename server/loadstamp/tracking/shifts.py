@@ -2,14 +2,14 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from loadstamp.clock import get_now
+from loadstamp.clock import get_local_date, get_now
 from loadstamp.context import AppContext
 from loadstamp.dispatch.validity import is_assignment_in_force
+from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.dispatch import SHIFT_TIMEOUT, Assignment, AssignmentState, EndReason, Shift
 from loadstamp.models.projects import Project
 from loadstamp.models.tracking import INITIAL_STATUS
@@ -59,7 +59,7 @@ async def lock_competing_assignments(
     """Lock `assignment`, and those of its driver or truck with a shift that lasts past `since`."""
     # A row lock would miss an assignment that a concurrent start is making active.
     for resource_id in (assignment.driver_id, assignment.truck_id):
-        await db.execute(select(func.pg_advisory_xact_lock(resource_id.int >> 65)))
+        await acquire_advisory_lock(db, f"shifts:{resource_id}")
     has_later_work = (
         select(Shift.id)
         .where(
@@ -76,7 +76,7 @@ async def lock_competing_assignments(
     )
 
 
-async def may_start(
+async def can_start_shift(
     db: AsyncSession, assignment: Assignment, shifts: Sequence[Shift], started_at: datetime
 ) -> bool:
     """Return whether `started_at` begins a shift, given the assignment's earlier `shifts`."""
@@ -90,7 +90,7 @@ async def may_start(
     if await db.scalar(in_force) is None:
         return False
     project = await db.get_one(Project, assignment.project_id)
-    is_work_date = started_at.astimezone(ZoneInfo(project.time_zone)).date() == assignment.date
+    is_work_date = get_local_date(started_at, project.time_zone) == assignment.date
     # A night shift may resume after midnight.
     return is_work_date or not shifts or started_at < shifts[0].started_at + SHIFT_TIMEOUT
 
@@ -106,7 +106,7 @@ async def start_shift(
     competitors = await lock_competing_assignments(db, assignment, started_at)
     shifts = await list_shifts(db, competitors)
     own_shifts = [shift for shift in shifts if shift.assignment_id == assignment.id]
-    if not await may_start(db, assignment, own_shifts, started_at):
+    if not await can_start_shift(db, assignment, own_shifts, started_at):
         return []
 
     # A start that is dated in the future must not block the starts that arrive after it.
