@@ -1,9 +1,12 @@
 import asyncio
+import gc
 from concurrent.futures import ProcessPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
 from multiprocessing import get_context
 
 PDF_PROCESS_COUNT = 2
+# Layout allocates millions of objects. At the default threshold, a third of its time is collection.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def convert_html_to_pdf(html: str) -> bytes:
@@ -16,7 +19,12 @@ def convert_html_to_pdf(html: str) -> bytes:
 
 
 def create_process_pool() -> ProcessPoolExecutor:
-    return ProcessPoolExecutor(PDF_PROCESS_COUNT, mp_context=get_context("spawn"))
+    return ProcessPoolExecutor(
+        PDF_PROCESS_COUNT,
+        mp_context=get_context("spawn"),
+        initializer=gc.set_threshold,
+        initargs=(GC_ALLOCATION_THRESHOLD,),
+    )
 
 
 class PdfRenderer:

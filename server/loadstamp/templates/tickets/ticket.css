@@ -4,6 +4,12 @@
 }
 body {
   font-size: 9.5pt;
+  /* With `anywhere`, WeasyPrint measures each letter, which takes seconds. */
+  overflow-wrap: break-word;
+}
+dl,
+dd {
+  min-width: 0;
 }
 /* The height of the page's content area. The photo takes whatever the text leaves. */
 main {
@@ -12,6 +18,11 @@ main {
   flex-direction: column;
   gap: 10pt;
   height: 246mm;
+}
+.columns,
+.notice {
+  box-sizing: border-box;
+  width: 100%;
 }
 header {
   width: 135mm;
