@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 
 import socketio
 from fastapi import FastAPI
@@ -73,5 +74,6 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     context = app.state.context = create_context(settings, gateways)
     add_room_handlers(context)
     add_ping_handler(context)
-    app.mount("/socket.io", socketio.ASGIApp(context.publisher.server))
+    # As a middleware and not a mount, so that an open socket holds none of the routing stack.
+    app.add_middleware(partial(socketio.ASGIApp, context.publisher.server))
     return app

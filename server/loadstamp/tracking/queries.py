@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -18,6 +19,7 @@ MAX_TRAIL_POINT_COUNT = 500
 TruckStatusSelect = Select[*tuple[object, ...]]
 
 
+@cache
 def select_truck_statuses() -> TruckStatusSelect:
     """Select the fields of `TruckStatusOut` for every active assignment, by truck number."""
     return (
