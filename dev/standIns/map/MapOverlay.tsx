@@ -6,6 +6,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import Supercluster from 'supercluster';
 
 import type { Coordinates } from '@/domain/coordinates';
+import { getColorShares } from '@/services/map/colorShares';
 import { CLUSTER_OPTIONS, getSouthernEdge } from '@/services/map/geometry';
 import {
   CIRCLE_LABEL_HEIGHT,
@@ -36,7 +37,7 @@ function Anchor({ x, y, zIndex, children }: AnchorProps) {
 function createClusterIndex(markers: MapMarker[] = []) {
   return new Supercluster<MapMarker>(CLUSTER_OPTIONS).load(
     markers
-      .filter(({ isClustered }) => isClustered)
+      .filter(({ clusterColor }) => clusterColor)
       .map((marker) => ({
         type: 'Feature',
         properties: marker,
@@ -86,7 +87,7 @@ export function MapOverlay({ map, circles, lines, markers, onClusterPress }: Map
           aria-label={t('map.cluster', { count })}
           onPress={() => onClusterPress(getLeaves())}
         >
-          <ClusterSymbol count={count} />
+          <ClusterSymbol count={count} shares={getColorShares(getLeaves())} />
         </Pressable>
       </Anchor>
     );
@@ -138,7 +139,7 @@ export function MapOverlay({ map, circles, lines, markers, onClusterPress }: Map
           );
         })}
       {getVisibleFeatures().map(renderFeature)}
-      {markers?.filter(({ isClustered }) => !isClustered).map(renderMarker)}
+      {markers?.filter(({ clusterColor }) => !clusterColor).map(renderMarker)}
     </View>
   );
 }

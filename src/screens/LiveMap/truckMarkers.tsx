@@ -3,7 +3,8 @@ import type { TFunction } from 'i18next';
 import type { Coordinates } from '@/domain/coordinates';
 import type { TruckStatus } from '@/domain/truckStatus';
 import type { MapMarker } from '@/services/map/types';
-import type { DisplayedStatus } from '@/theme/appearances';
+import { STATUS_APPEARANCES, type DisplayedStatus } from '@/theme/appearances';
+import { tones } from '@/theme/theme';
 
 import { TruckMarker } from './components/TruckMarker';
 
@@ -30,7 +31,7 @@ export function createMarkerFactory(t: TFunction, onSelectTruck: (truckId: strin
         number: truckNumber,
         status: t(`common.status.${status}`),
       }),
-      isClustered: !isSelected,
+      clusterColor: isSelected ? undefined : tones[STATUS_APPEARANCES[status].tone].color,
       isRaised: isSelected,
       onPress: () => onSelectTruck(truckId),
     };

@@ -7,6 +7,7 @@ import { Circle, Polyline, type LatLng, type Provider, type Region } from 'react
 
 import type { Coordinates } from '@/domain/coordinates';
 
+import { getColorShares } from './colorShares';
 import { CLUSTER_MIN_RADIUS_M, CLUSTER_OPTIONS, getBounds, getSouthernEdge } from './geometry';
 import {
   CIRCLE_LABEL_HEIGHT,
@@ -31,6 +32,19 @@ interface ClusterFeature extends PointFeature {
   id: number;
   properties: { point_count: number };
   onPress: () => void;
+}
+
+interface ClusterIndex {
+  getLeaves(clusterId: number, limit: number): { properties: { marker: MapMarker } }[];
+}
+
+function getClusterMarkers(index: ClusterIndex | null, clusterId: number): MapMarker[] {
+  try {
+    return index?.getLeaves(clusterId, Infinity).map(({ properties }) => properties.marker) ?? [];
+  } catch {
+    // A camera move during a rebuild renders the previous index's ids, which this one lacks.
+    return [];
+  }
 }
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
@@ -99,7 +113,7 @@ function renderMarker(marker: MapMarker) {
       marker={marker}
       coordinate={toLatLng(marker)}
       // With `true`, supercluster would take the marker itself for a cluster.
-      cluster={marker.isClustered ? undefined : false}
+      cluster={marker.clusterColor ? undefined : false}
     />
   );
 }
@@ -108,6 +122,7 @@ export function NativeMap({ ref, provider, ...props }: MapProps & { provider: Pr
   const { initialPoints, insets, circles, lines, markers, isInteractive = true, onPress } = props;
   const { t } = useTranslation();
   const mapRef = useRef<MapView | null>(null);
+  const clusterIndexRef = useRef<ClusterIndex | null>(null);
   const [initialRegion] = useState(() =>
     initialPoints.length > 0 ? getRegion(initialPoints) : UNITED_STATES,
   );
@@ -132,15 +147,16 @@ export function NativeMap({ ref, provider, ...props }: MapProps & { provider: Pr
 
   function renderCluster(cluster: ClusterFeature) {
     const count = cluster.properties.point_count;
+    const shares = getColorShares(getClusterMarkers(clusterIndexRef.current, cluster.id));
     return (
       <ViewMarker
-        key={`cluster-${cluster.id}-${count}`}
+        key={`cluster-${cluster.id}-${count}-${JSON.stringify(shares)}`}
         coordinate={toLatLng(getFeatureCoordinates(cluster))}
         zIndex={Z_INDEXES.cluster}
         accessibilityLabel={t('map.cluster', { count })}
         onPress={cluster.onPress}
       >
-        <ClusterSymbol count={count} />
+        <ClusterSymbol count={count} shares={shares} />
       </ViewMarker>
     );
   }
@@ -151,6 +167,7 @@ export function NativeMap({ ref, provider, ...props }: MapProps & { provider: Pr
         {...CLUSTER_OPTIONS}
         style={StyleSheet.absoluteFill}
         mapRef={(map) => (mapRef.current = map as unknown as MapView | null)}
+        superClusterRef={clusterIndexRef}
         provider={provider}
         accessibilityLabel={props.accessibilityLabel}
         initialRegion={initialRegion}

@@ -14,7 +14,7 @@ const MARGIN_RATIO = 0.2;
 const DEFAULT_MIN_RADIUS_M = 200;
 
 /** Options of supercluster. Markers stop merging above `maxZoom`. */
-export const CLUSTER_OPTIONS = { radius: 44, maxZoom: 16 };
+export const CLUSTER_OPTIONS = { radius: 34, maxZoom: 16 };
 /** A tapped cluster opens at least this close, which is above CLUSTER_OPTIONS.maxZoom. */
 export const CLUSTER_MIN_RADIUS_M = 40;
 

@@ -30,8 +30,8 @@ export interface MapMarker extends Coordinates {
   /** Must change whenever the content's look does, because phones draw it once, as a bitmap. */
   contentKey?: string;
   accessibilityLabel: string;
-  /** Merges with nearby markers that also set this. */
-  isClustered?: boolean;
+  /** Merges with nearby markers that also set this, and colors its share of their ring. */
+  clusterColor?: string;
   /** Drawn above the other markers. */
   isRaised?: boolean;
   onPress?: () => void;

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { createRef } from 'react';
 import { Platform, Text } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
+import { Circle as RingSegment } from 'react-native-svg';
 
 import '@/i18n/i18n';
 
@@ -64,15 +65,25 @@ test('a site is drawn with its radius and label', () => {
 });
 
 test('only the markers that ask for it are clustered', () => {
-  const clustered = ['a', 'b'].map((id) => createMarker(id, { isClustered: true }));
+  const clustered = ['a', 'b'].map((id) => createMarker(id, { clusterColor: 'teal' }));
   renderMap({ circles: [SITE], markers: [...clustered, createMarker('selected')] });
   const labels = screen.UNSAFE_getAllByType(Marker).map(({ props }) => props.accessibilityLabel);
   expect(labels).toEqual(['2 trucks here. Zoom in', 'Quarry', 'selected']);
 });
 
+test('a cluster’s ring has the colors of its markers', () => {
+  renderMap({
+    markers: ['blue', 'teal'].map((color) => createMarker(color, { clusterColor: color })),
+  });
+  expect(screen.UNSAFE_getAllByType(RingSegment).map(({ props }) => props.stroke)).toEqual([
+    'blue',
+    'teal',
+  ]);
+});
+
 test('the region that a tapped cluster opens separates its markers', () => {
   const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
-  renderMap({ markers: ['a', 'b'].map((id) => createMarker(id, { isClustered: true })) });
+  renderMap({ markers: ['a', 'b'].map((id) => createMarker(id, { clusterColor: 'teal' })) });
   fireEvent.press(screen.UNSAFE_getByType(Marker));
   fireEvent(
     screen.UNSAFE_getByType(MapView),
