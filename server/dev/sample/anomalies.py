@@ -14,7 +14,7 @@ LOADS_PER_ANOMALY = 29
 
 
 def dump_off_site(load: Load, _previous: Load) -> None:
-    load.ticket.dump_lat, load.ticket.dump_lng = load.cycle.route.get_point(0.85)
+    load.ticket.dump_lat, load.ticket.dump_lng = load.cycle.route.get_point(0.75)
 
 
 def remove_load_position(load: Load, _previous: Load) -> None:

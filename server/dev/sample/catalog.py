@@ -9,7 +9,7 @@ from loadstamp.models.fleets import RateBasis, TruckType
 from loadstamp.models.tickets import Unit
 
 TIME_ZONE = "America/Chicago"
-SITE_RADIUS_M = 150
+SITE_RADIUS_M = 250
 CAPACITY_TONS = {TruckType.TANDEM: 14, TruckType.TRIAXLE: 18, TruckType.SEMI_END: 24}
 
 CONTRACTOR = "Halvorsen Civil"
@@ -103,18 +103,18 @@ PROJECTS = (ROUTE_9, LAKEVIEW, CANAL_ROAD)
 
 RIDGE_QUARRY = SampleSite("Ridge Quarry", Point(41.8, -88.0))
 NORTH_FILL = SampleSite("North Fill", Point(41.82, -87.98))
-EAST_EMBANKMENT = SampleSite("East Embankment", Point(41.7982, -87.9591))
+SOUTH_EMBANKMENT = SampleSite("South Embankment", Point(41.7905, -87.981))
 
 STONE_CREW = Crew(
     ROUTE_9, ORTIZ, RIDGE_QUARRY, NORTH_FILL,
     TruckType.TRIAXLE, "Crushed stone", Unit.TONS, RateBasis.PER_LOAD, 7_200,
 )  # fmt: skip
 BASE_CREW = Crew(
-    ROUTE_9, PRAIRIE, RIDGE_QUARRY, EAST_EMBANKMENT,
+    ROUTE_9, PRAIRIE, RIDGE_QUARRY, SOUTH_EMBANKMENT,
     TruckType.SEMI_END, "Road base", Unit.TONS, RateBasis.PER_TON, 385,
 )  # fmt: skip
 CLAY_CREW = Crew(
-    ROUTE_9, BLUE_LINE, SampleSite("West Borrow Pit", Point(41.8199, -88.0187)), NORTH_FILL,
+    ROUTE_9, BLUE_LINE, SampleSite("West Borrow Pit", Point(41.829, -88.0)), NORTH_FILL,
     TruckType.TANDEM, "Clay fill", Unit.CUBIC_YARDS, RateBasis.PER_HOUR, 11_500,
 )  # fmt: skip
 SAND_CREW = Crew(

@@ -17,12 +17,12 @@ from loadstamp.models.tracking import HaulStatus
 EPOCH = datetime(2020, 1, 1, tzinfo=UTC)
 # A block has a fixed duration, so that the cycle at any time is found without its predecessors.
 CYCLES_PER_BLOCK = 6
-MEAN_SPEED_MPS = 8.0
+MEAN_SPEED_MPS = 6.0
 MIN_WAIT_S = 180
-MEAN_WAIT_S = 600
+MEAN_WAIT_S = 420
 TARPING_S = 120
 MEAN_DUMP_S = 240
-PARKING_OFFSET_DEGREES = 0.0006
+PARKING_OFFSET_DEGREES = 0.0012
 TONS_PER_CUBIC_YARD = 1.35
 ACCURACY_M = 6.0
 
