@@ -151,7 +151,13 @@ export function createDriverEngine(
   async function addPhoto(draft: TicketDraft): Promise<CaptureResult> {
     await saveDraft(draft);
     const result = await photos.capturePhoto();
-    if (result.outcome === 'captured') await saveDraft({ ...draft, photoName: result.photoName });
+    if (result.outcome !== 'captured') return result;
+    await runTask((account) => {
+      // The driver may have typed on while the photo was resized.
+      const storedDraft = account.store.getState().draft;
+      const latestDraft = storedDraft?.ticketId === draft.ticketId ? storedDraft : draft;
+      return account.drafts.saveDraft({ ...latestDraft, photoName: result.photoName });
+    });
     return result;
   }
 

@@ -5,6 +5,7 @@ import { Linking, Platform } from 'react-native';
 import type { Fix } from '@/domain/fixFilter';
 import { i18n } from '@/i18n/i18n';
 import { tones } from '@/theme/theme';
+import { awaitWithTimeout } from '@/utils/awaitWithTimeout';
 
 import type { FixHandler, LocationAccess, LocationIssue, LocationService } from './types';
 
@@ -26,14 +27,6 @@ function convertLocation({ coords, timestamp, mocked }: Location.LocationObject)
     accuracyM: coords.accuracy !== null && coords.accuracy < 0 ? Infinity : coords.accuracy,
     mocked,
   };
-}
-
-/** Returns the result of `promise`, or null after `timeoutMs`. The work itself continues. */
-function awaitWithTimeout<Result>(promise: Promise<Result>, timeoutMs: number) {
-  return new Promise<Result | null>((resolve, reject) => {
-    const timer = setTimeout(() => resolve(null), timeoutMs);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 // Defined as the entry loads: an event for an undefined task would unregister it.

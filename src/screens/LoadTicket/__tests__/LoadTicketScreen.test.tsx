@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDriverAssignment, createDriverTicket } from '../../../../test/factories/driver';
 import {
@@ -66,6 +66,44 @@ test('a failed write is shown, and the entry stays', async () => {
 
   expect(await screen.findByText(/That wasn’t saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Quantity: 9')).toBeOnTheScreen();
+});
+
+/** Renders the form with a photo that is being resized until `finishPhoto` is called. */
+async function renderWhileResizingPhoto() {
+  const rendered = await renderAfterOneLoad();
+  const { photos } = rendered.services;
+  const { capturePhoto } = photos;
+  let resolvePhoto = () => {};
+  photos.capturePhoto = () =>
+    new Promise((resolve) => (resolvePhoto = () => resolve(capturePhoto())));
+  await pressControl('Add photo');
+  return { ...rendered, finishPhoto: () => act(async () => resolvePhoto()) };
+}
+
+test('a quantity typed while the photo is resized is the one submitted', async () => {
+  const { server, finishPhoto } = await renderWhileResizingPhoto();
+
+  await pressControl('9');
+  await finishPhoto();
+  await pressControl('Submit load');
+
+  await waitFor(() =>
+    expect(server.getBodies('POST /tickets')).toMatchObject([{ quantity: '9.00' }]),
+  );
+});
+
+test('a load submitted while the photo is resized keeps the photo', async () => {
+  const { server, runtime, finishPhoto } = await renderWhileResizingPhoto();
+  server.isOffline = true;
+
+  await pressControl('Submit load');
+  await finishPhoto();
+
+  await waitFor(() =>
+    expect(runtime.driver.store.getState().operations).toContainEqual(
+      expect.objectContaining({ kind: 'load', photoName: 'photo-1.jpg' }),
+    ),
+  );
 });
 
 test('a denied camera skips the photo', async () => {

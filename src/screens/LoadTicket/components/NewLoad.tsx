@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
@@ -13,9 +13,13 @@ import { useDriver, useSituation } from '@/hooks/useDriver';
 import { useFormat } from '@/hooks/useFormat';
 import { useRuntime } from '@/hooks/useRuntime';
 import { joinDetails } from '@/i18n/formatter';
+import { awaitWithTimeout } from '@/utils/awaitWithTimeout';
 
 import { LoadForm } from './LoadForm';
 import { PhotoButton } from './PhotoButton';
+
+// A photo is resized after the camera closes. A ticket waits this long for it, and no longer.
+const PHOTO_TIMEOUT_MS = 5000;
 
 export function NewLoad({ assignment }: { assignment: DriverAssignment }) {
   const { t } = useTranslation();
@@ -28,6 +32,7 @@ export function NewLoad({ assignment }: { assignment: DriverAssignment }) {
   const [blankDraft] = useState(() => createDraft(situation.work, assignment, services.createId()));
   const [editedDraft, setEditedDraft] = useState<TicketDraft | null>(null);
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const pendingPhotoName = useRef<Promise<string | null> | null>(null);
   const draft = editedDraft ?? storedDraft ?? blankDraft;
 
   const { siteId, arrivedAt } = getLoadArrival(situation, assignment);
@@ -42,12 +47,18 @@ export function NewLoad({ assignment }: { assignment: DriverAssignment }) {
     driver.saveDraft(changedDraft).catch(() => {});
   }
 
-  async function takePhoto(): Promise<void> {
+  async function capturePhoto(): Promise<string | null> {
     const result = await driver.addPhoto(draft).catch(() => null);
     if (!result) toast.error(t('driver.load.cameraFailed'));
     else if (result.outcome === 'denied') toast.warning(t('driver.load.cameraDenied'));
-    else if (result.outcome === 'captured')
-      setEditedDraft({ ...draft, photoName: result.photoName });
+    return result?.outcome === 'captured' ? result.photoName : null;
+  }
+
+  async function takePhoto(): Promise<void> {
+    pendingPhotoName.current = capturePhoto();
+    const photoName = await pendingPhotoName.current;
+    pendingPhotoName.current = null;
+    if (photoName) setEditedDraft((latestDraft) => ({ ...(latestDraft ?? draft), photoName }));
   }
 
   function resetDraft(): void {
@@ -59,7 +70,10 @@ export function NewLoad({ assignment }: { assignment: DriverAssignment }) {
   async function submitLoad(): Promise<void> {
     // The stored draft disappears before the screen does.
     setEditedDraft(draft);
-    await driver.submitLoad(draft);
+    const newPhotoName =
+      pendingPhotoName.current &&
+      (await awaitWithTimeout(pendingPhotoName.current, PHOTO_TIMEOUT_MS));
+    await driver.submitLoad({ ...draft, photoName: newPhotoName ?? draft.photoName });
   }
 
   return (
