@@ -1,6 +1,6 @@
 import asyncio
-import time
 from collections import defaultdict
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
@@ -26,8 +26,9 @@ STORE_PINGS = text(Path(__file__).with_name("store_pings.sql").read_text())
 # A ping that is older than this on arrival may belong to a ticket that was already checked.
 LATE_PING_AGE = timedelta(seconds=10)
 MAX_NOTIFICATIONS_PER_REPLY = 20
-# Bounds the CPU time of commits when pings arrive one at a time.
-MIN_COMMIT_INTERVAL_S = 0.02
+# A commit costs far more than a ping, so the next one waits for this interval or a full batch.
+COMMIT_INTERVAL_S = 0.1
+FULL_BATCH_SIZE = 32
 
 
 @dataclass(frozen=True, slots=True)
@@ -83,12 +84,13 @@ async def get_notifications_by_user(
 
 
 class PingWriter:
-    """Commits together all the uploads that arrived during the previous commit."""
+    """Commits together all the uploads that arrived since the previous commit."""
 
     def __init__(self, engine: AsyncEngine, position_publisher: PositionPublisher) -> None:
         self._engine = engine
         self._position_publisher = position_publisher
         self._pending_uploads: list[PendingUpload] = []
+        self._is_batch_full = asyncio.Event()
         self._task: asyncio.Task[None] | None = None
 
     async def store_upload(
@@ -101,6 +103,8 @@ class PingWriter:
         """
         result: asyncio.Future[StoredUpload | None] = asyncio.Future()
         self._pending_uploads.append(PendingUpload(session_id, upload, is_authorized, result))
+        if len(self._pending_uploads) >= FULL_BATCH_SIZE:
+            self._is_batch_full.set()
         if self._task is None or self._task.done():
             self._task = asyncio.create_task(self._write_pending_uploads())
         return await result
@@ -113,7 +117,8 @@ class PingWriter:
     async def _write_pending_uploads(self) -> None:
         while self._pending_uploads:
             batch, self._pending_uploads = self._pending_uploads, []
-            next_commit_at = time.monotonic() + MIN_COMMIT_INTERVAL_S
+            self._is_batch_full.clear()
+            next_commit_at = asyncio.get_running_loop().time() + COMMIT_INTERVAL_S
             try:
                 stored_by_index = await self._write_batch(batch)
             except Exception as error:
@@ -124,7 +129,9 @@ class PingWriter:
                 for index, pending in enumerate(batch):
                     if not pending.result.cancelled():
                         pending.result.set_result(stored_by_index.get(index))
-            await asyncio.sleep(next_commit_at - time.monotonic())
+            with suppress(TimeoutError):
+                async with asyncio.timeout_at(next_commit_at):
+                    await self._is_batch_full.wait()
 
     async def _write_batch(self, batch: list[PendingUpload]) -> dict[int, StoredUpload]:
         async with self._engine.connect() as connection:
