@@ -14,7 +14,9 @@ class RecordingSocket:
         self.client.on("*", lambda event, payload: self.events.append((event, payload)))
 
     async def connect(self, url, token):
-        await self.client.connect(url, auth={"token": token}, transports=["websocket"])
+        await self.client.connect(
+            url, auth={"token": token}, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_S
+        )
 
     async def call(self, event, body):
         return await self.client.call(event, body, timeout=EVENT_TIMEOUT_S)
