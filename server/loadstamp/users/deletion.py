@@ -12,8 +12,9 @@ from loadstamp.context import AppContext
 from loadstamp.models.accounts import AuthSession, Invite, SignInCode, User
 from loadstamp.models.dispatch import Assignment
 from loadstamp.models.notifications import DeviceToken, Notification
+from loadstamp.models.tickets import Ticket
 from loadstamp.models.tracking import Ping, StatusEvent, TruckStatus
-from loadstamp.tickets.erasure import erase_driver_evidence
+from loadstamp.tickets.erasure import erase_driver_evidence, erase_uninvoiced_photos
 from loadstamp.users.invites import revoke_open_invites
 
 logger = logging.getLogger(__name__)
@@ -74,3 +75,9 @@ async def anonymize_deleted_users(context: AppContext) -> None:
             await anonymize_user(context, user_id)
         except Exception as error:
             logger.error("Anonymizing user %s failed with %s.", user_id, type(error).__name__)
+
+    # A photo that was kept for an invoice is no longer needed once that invoice is void.
+    anonymized_ids = select(User.id).where(User.anonymized_at.is_not(None))
+    async with context.open_session() as db:
+        await erase_uninvoiced_photos(context, db, Ticket.driver_id.in_(anonymized_ids))
+        await db.commit()

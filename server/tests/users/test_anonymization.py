@@ -170,3 +170,13 @@ async def test_other_users_keep_their_data(job, context, factory):
     await run_job(context)
 
     assert (await factory.get_row(User, job.driver.id)).name == job.driver.name
+
+
+async def test_kept_photo_is_erased_once_its_invoice_is_void(history, context, factory, manager):
+    paths = await factory.list_rows(select(Ticket.photo_path))
+    await run_job(context)
+    await post_json(manager, f"/invoices/{history.invoice['id']}/void", {"reason": "Wrong rate"})
+
+    await run_job(context)
+
+    assert [(context.settings.photo_directory / path).exists() for path in paths] == [False, False]
