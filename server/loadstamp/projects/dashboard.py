@@ -1,5 +1,8 @@
+import asyncio
+from collections.abc import Awaitable, Callable
 from datetime import datetime, time, timedelta
 from decimal import Decimal
+from typing import TypeVar
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, exists, func, select
@@ -7,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.authorization import select_visible_assignments, select_visible_tickets
 from loadstamp.clock import get_today
+from loadstamp.context import AppContext
 from loadstamp.dispatch.fill import count_assigned_trucks
 from loadstamp.dispatch.request_queries import build_view_filter, select_requests
 from loadstamp.dispatch.schemas import RequestView
@@ -33,6 +37,8 @@ from loadstamp.projects.schemas import (
     SetupProgressOut,
 )
 from loadstamp.reports.timings import apply_truck_day_window
+
+PartT = TypeVar("PartT")
 
 
 async def list_hours(
@@ -150,23 +156,35 @@ async def get_setup_progress(db: AsyncSession, project: Project) -> SetupProgres
     return SetupProgressOut.model_validate(progress.one())
 
 
-async def build_dashboard(db: AsyncSession, user: User, project: Project) -> DashboardOut:
+async def build_dashboard(context: AppContext, user: User, project: Project) -> DashboardOut:
+    """Read the ticket aggregates concurrently, on a connection each. The caller must hold none."""
+
+    async def read_part(fetch: Callable[[AsyncSession], Awaitable[PartT]]) -> PartT:
+        async with context.open_session() as db:
+            return await fetch(db)
+
     tickets = select_visible_tickets(user).where(Ticket.project_id == project.id)
     todays_tickets = tickets.where(is_ticket_of_today([project]))
     todays_loads = todays_tickets.where(IS_COMPLETED_LOAD)
-    hours = await list_hours(db, project, todays_loads)
-    return DashboardOut(
-        project=await describe_project(db, user, project),
-        date=get_today(project.time_zone),
-        totals=LoadTotalsOut(
-            load_count=sum(hour.load_count for hour in hours),
-            tons=sum((hour.tons for hour in hours), Decimal()),
-            cubic_yards=sum((hour.cubic_yards for hour in hours), Decimal()),
-        ),
-        average_cycle_seconds=await get_average_cycle_seconds(db, todays_tickets),
-        hours=hours,
-        review=await count_reviews(db, tickets),
-        open_requests=await list_open_requests(db, user, project),
-        fleets=await list_fleet_activity(db, user, project, todays_loads),
-        setup=await get_setup_progress(db, project),
+    review, average_cycle_seconds, hours, fleets = await asyncio.gather(
+        read_part(lambda db: count_reviews(db, tickets)),
+        read_part(lambda db: get_average_cycle_seconds(db, todays_tickets)),
+        read_part(lambda db: list_hours(db, project, todays_loads)),
+        read_part(lambda db: list_fleet_activity(db, user, project, todays_loads)),
     )
+    async with context.open_session() as db:
+        return DashboardOut(
+            project=await describe_project(db, user, project),
+            date=get_today(project.time_zone),
+            totals=LoadTotalsOut(
+                load_count=sum(hour.load_count for hour in hours),
+                tons=sum((hour.tons for hour in hours), Decimal()),
+                cubic_yards=sum((hour.cubic_yards for hour in hours), Decimal()),
+            ),
+            average_cycle_seconds=average_cycle_seconds,
+            hours=hours,
+            review=review,
+            open_requests=await list_open_requests(db, user, project),
+            fleets=fleets,
+            setup=await get_setup_progress(db, project),
+        )

@@ -63,6 +63,9 @@ async def reopen_project(db: Database, manager: Manager, project_id: UUID) -> Pr
 
 
 @router.get("/{project_id}/dashboard")
-async def get_dashboard(db: Database, user: Reviewer, project_id: UUID) -> DashboardOut:
+async def get_dashboard(
+    context: Context, db: Database, user: Reviewer, project_id: UUID
+) -> DashboardOut:
     project = await get_visible(db, select_visible_projects(user), project_id)
-    return await build_dashboard(db, user, project)
+    await db.close()
+    return await build_dashboard(context, user, project)
