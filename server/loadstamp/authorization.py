@@ -1,11 +1,22 @@
 """Who may read which rows, and which sessions may receive which events."""
 
 from collections.abc import Collection
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, false, or_, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    false,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.clock import get_now
@@ -199,16 +210,12 @@ def is_dispatcher_of(fleet_company_ids: Collection[UUID]) -> ColumnElement[bool]
     return and_(User.role == Role.DISPATCHER, User.company_id.in_(fleet_company_ids))
 
 
-def is_watcher_of(project_id: UUID, fleet_company_id: UUID) -> ColumnElement[bool]:
-    """Match the office users who may see one fleet's work on one project."""
-    return or_(is_reviewer_of(project_id), is_dispatcher_of([fleet_company_id]))
-
-
 def is_live_session() -> ColumnElement[bool]:
-    return and_(
-        AuthSession.revoked_at.is_(None),
-        AuthSession.last_used_at > get_now() - SESSION_IDLE_TIMEOUT,
+    # Evaluated at each execution, because statements that are built once contain it.
+    idle_since: BindParameter[datetime] = bindparam(
+        None, callable_=lambda: get_now() - SESSION_IDLE_TIMEOUT
     )
+    return and_(AuthSession.revoked_at.is_(None), AuthSession.last_used_at > idle_since)
 
 
 def select_recipient_session_ids(audience: ColumnElement[bool]) -> Select[UUID]:

@@ -1,8 +1,9 @@
 """Base model and field types that every feature's schemas share."""
 
+from collections.abc import Iterable
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, Self, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -16,6 +17,7 @@ from pydantic import (
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Row
 
 ItemT = TypeVar("ItemT")
 
@@ -34,6 +36,11 @@ class Schema(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def validate_rows(cls, rows: Iterable[Row[*tuple[Any, ...]]]) -> list[Self]:
+        """Validate as dicts. By attribute, each camelCase alias first raises inside `Row`."""
+        return [cls.model_validate(row._asdict()) for row in rows]
 
 
 class Page(Schema, Generic[ItemT]):

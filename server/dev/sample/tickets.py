@@ -141,8 +141,7 @@ async def insert_tickets(db: AsyncSession, settings: Settings, loads: Sequence[L
 
     tracks = [{"ticket_id": load.ticket.id, "points": load.track} for load in loads]
     await db.execute(insert(TicketTrack), tracks)
-    for load in suspect_loads:
-        await refresh_flags(db, load.ticket)
+    await refresh_flags(db, [load.ticket for load in suspect_loads])
     db.add_all(sign_load(settings, load) for load in loads)
     events = [row for load in loads for row in review_load(load)]
     await db.execute(insert(TicketEvent).execution_options(render_nulls=True), events)

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.auth.tokens import encode_session_token
@@ -13,6 +13,12 @@ from loadstamp.settings import Settings
 
 LATE_UPLOAD_PERIOD = timedelta(days=7)
 LAST_USED_RESOLUTION = timedelta(hours=1)
+
+LIVE_SESSION_USER = (
+    select(User, AuthSession.last_used_at)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"), is_live_session())
+)
 
 
 async def create_session_token(db: AsyncSession, settings: Settings, user: User) -> str:
@@ -42,20 +48,18 @@ async def authenticate_session(
 
     With `allow_late_upload`, a user removed within LATE_UPLOAD_PERIOD is also accepted.
     """
-    query = (
-        select(AuthSession, User).join(User).where(AuthSession.id == session_id, is_live_session())
-    )
-    row = (await db.execute(query)).one_or_none()
+    row = (await db.execute(LIVE_SESSION_USER, {"session_id": session_id})).one_or_none()
     if row is None:
         raise UnauthenticatedError("unauthenticated", "The session is revoked or expired.")
-    session, user = row
+    user, last_used_at = row
     now = get_now()
     refuse_deleted_user(user)
     if user.removed_at is not None and not (
         allow_late_upload and now - user.removed_at < LATE_UPLOAD_PERIOD
     ):
         raise UnauthenticatedError("account_removed", "The user was removed from the company.")
-    if now - session.last_used_at > LAST_USED_RESOLUTION:
-        session.last_used_at = now
+    if now - last_used_at > LAST_USED_RESOLUTION:
+        session_update = update(AuthSession).where(AuthSession.id == session_id)
+        await db.execute(session_update.values(last_used_at=now))
         await db.commit()
     return user

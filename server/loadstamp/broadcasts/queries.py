@@ -72,7 +72,7 @@ async def describe_broadcasts(
         .where(Broadcast.id.in_(broadcast_ids))
         .order_by(Broadcast.created_at.desc(), Broadcast.id.desc())
     )
-    return [BroadcastOut.model_validate(row) for row in rows]
+    return BroadcastOut.validate_rows(rows)
 
 
 async def fetch_broadcast(db: AsyncSession, user: User, broadcast_id: UUID) -> BroadcastOut:
@@ -110,4 +110,4 @@ async def fetch_recipients(
         .where(BroadcastRecipient.broadcast_id == broadcast_id)
         .order_by(BroadcastRecipient.read_at.is_not(None), User.name)
     )
-    return [BroadcastRecipientOut.model_validate(row) for row in rows]
+    return BroadcastRecipientOut.validate_rows(rows)

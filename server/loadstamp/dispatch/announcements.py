@@ -1,13 +1,14 @@
 """Socket events and notifications about requests. Call these functions after the commit."""
 
-from collections.abc import Collection, Sequence
-from functools import partial
+from collections.abc import Sequence
+from functools import cache, partial
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, select
 
 from loadstamp.authorization import select_recipient_session_ids
 from loadstamp.context import AppContext
+from loadstamp.database import is_in_parameter
 from loadstamp.dispatch.schemas import RequestChangedEvent
 from loadstamp.dispatch.texts import DispatchMessage, compose_request_text
 from loadstamp.gateways.push import Subject
@@ -43,13 +44,15 @@ def is_requested_dispatcher(
     return and_(User.role == Role.DISPATCHER, User.company_id.in_(fleet_ids))
 
 
-def select_dispatchers_by_request(request_ids: Collection[UUID]) -> RecipientSelect:
+@cache
+def select_dispatchers_by_request() -> RecipientSelect:
+    """Takes the parameter `request_ids`."""
     return (
         select_recipient_session_ids(User.role == Role.DISPATCHER)
         .join(RequestFleet, RequestFleet.fleet_company_id == User.company_id)
         .join(TruckRequest, TruckRequest.id == RequestFleet.request_id)
         .where(
-            TruckRequest.id.in_(request_ids),
+            is_in_parameter(TruckRequest.id, "request_ids"),
             User.company_id.in_(select_project_fleet_ids(TruckRequest.project_id)),
         )
         .add_columns(TruckRequest.id)
@@ -59,8 +62,10 @@ def select_dispatchers_by_request(request_ids: Collection[UUID]) -> RecipientSel
 async def publish_request_changes(context: AppContext, requests: Sequence[TruckRequest]) -> None:
     """Emit `request:changed` to the reviewers' project rooms and the dispatchers' own rooms."""
     reviewers, dispatchers = await context.publisher.fetch_recipients(
-        select_reviewers_by_project({request.project_id for request in requests}),
-        select_dispatchers_by_request([request.id for request in requests]),
+        select_reviewers_by_project(),
+        select_dispatchers_by_request(),
+        project_ids={request.project_id for request in requests},
+        request_ids={request.id for request in requests},
     )
     for request in requests:
         event = RequestChangedEvent(

@@ -47,7 +47,7 @@ async def list_recent_tickets(db: AsyncSession, user: User) -> list[DriverTicket
         .where(Ticket.id.in_(ticket_ids))
         .order_by(*newest_first)
     )
-    return [DriverTicketOut.model_validate(row) for row in rows]
+    return DriverTicketOut.validate_rows(rows)
 
 
 async def find_running_shift(db: AsyncSession, user: User) -> DriverShiftOut | None:

@@ -96,6 +96,6 @@ async def describe_link_detail(db: AsyncSession, user: User, link: FleetLink) ->
         **dict(summary),
         dispatchers=await list_dispatchers(db, link),
         trucks=[TruckOut.model_validate(truck) for truck in trucks],
-        active_assignments=[FleetAssignmentOut.model_validate(row) for row in assignments],
+        active_assignments=FleetAssignmentOut.validate_rows(assignments),
         totals=LoadTotalsOut.model_validate(totals.one()),
     )

@@ -167,4 +167,4 @@ async def fetch_unbilled_fleets(
         .where(or_(is_active, approved.c.ticket_count > 0))
         .order_by(Company.name)
     )
-    return [UnbilledFleetOut.model_validate(row) for row in rows]
+    return UnbilledFleetOut.validate_rows(rows)

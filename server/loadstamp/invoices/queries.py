@@ -61,7 +61,7 @@ async def fetch_invoice_page(
         invoices = invoices.where(Invoice.state == state)
     sort_key = [func.coalesce(Invoice.issued_at, Invoice.created_at), Invoice.id]
     rows, next_cursor = await fetch_page(db, add_invoice_details(invoices), page, sort_key)
-    return Page(items=[InvoiceOut.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=InvoiceOut.validate_rows(rows), next_cursor=next_cursor)
 
 
 async def fetch_invoice_totals(
@@ -79,7 +79,7 @@ async def fetch_invoice_totals(
         .group_by(Invoice.state, Project.currency)
         .order_by(Project.currency, Invoice.state)
     )
-    return [InvoiceTotalOut.model_validate(row) for row in rows]
+    return InvoiceTotalOut.validate_rows(rows)
 
 
 async def fetch_invoice(db: AsyncSession, invoice_id: UUID) -> InvoiceOut:

@@ -79,7 +79,7 @@ async def fetch_approved_tickets(
             Ticket.unit,
             Ticket.billable_tons,
             Ticket.arrived_load_at,
-            func.coalesce(Ticket.dumped_at, Ticket.closed_at),
+            Ticket.ended_at,
             func.timezone(Project.time_zone, Ticket.work_date.op("+")(TruckRequest.start_time)),
         )
         .join(Project, Project.id == Ticket.project_id)

@@ -5,8 +5,17 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    func,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from loadstamp.models.base import Base, Entity
@@ -172,9 +181,14 @@ class Ticket(Entity):
         self.scale_ticket_key = normalize_scale_ticket_number(number)
         return number or None
 
-    @property
+    @hybrid_property
     def ended_at(self) -> datetime | None:
         return self.dumped_at or self.closed_at
+
+    @ended_at.inplace.expression
+    @classmethod
+    def _build_ended_at(cls) -> ColumnElement[datetime | None]:
+        return func.coalesce(cls.dumped_at, cls.closed_at)
 
 
 class TicketTrack(Base):

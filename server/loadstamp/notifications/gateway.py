@@ -53,7 +53,8 @@ class StoredPushGateway(PushGateway):
             await db.commit()
 
         [sessions_by_user] = await self._publisher.fetch_recipients(
-            select_sessions_by_user({user_id for push in pushes for user_id in push.user_ids})
+            select_sessions_by_user(),
+            user_ids={user_id for push in pushes for user_id in push.user_ids},
         )
         for notification, user_ids in deliveries:
             session_ids = set().union(*(sessions_by_user[user_id] for user_id in user_ids))

@@ -52,7 +52,7 @@ async def list_hours(
         .group_by(starts_at)
         .order_by(starts_at)
     )
-    return [HourlyLoadsOut.model_validate(row) for row in rows]
+    return HourlyLoadsOut.validate_rows(rows)
 
 
 async def get_average_cycle_seconds(db: AsyncSession, tickets: Select[Ticket]) -> float | None:

@@ -2,22 +2,31 @@ import asyncio
 import logging
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
 import socketio
-from sqlalchemy import ColumnElement, literal, union_all
+from sqlalchemy import ColumnElement, Executable, Row
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from loadstamp.authorization import select_recipient_session_ids
-from loadstamp.models.accounts import AuthSession
 from loadstamp.realtime.packets import JsonPacket
-from loadstamp.realtime.recipients import RecipientSelect
+from loadstamp.realtime.recipients import (
+    DriverWork,
+    FleetWork,
+    RecipientSelect,
+    combine_selects,
+    select_dispatchers_by_fleet,
+    select_reviewers_by_project,
+    select_sessions_by_user,
+)
 from loadstamp.realtime.redis_manager import BatchingRedisManager
 from loadstamp.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
 Payload = Schema | Sequence[Schema]
+SessionsByKey = dict[UUID, set[UUID]]
 
 
 def get_room_name(session_id: UUID, project_id: UUID | None = None) -> str:
@@ -52,25 +61,49 @@ class Publisher:
 
         With `project_id`, only sockets that joined that project receive it.
         """
-        query = select_recipient_session_ids(audience).add_columns(AuthSession.user_id)
-        [sessions_by_user] = await self.fetch_recipients(query)
-        session_ids = set().union(*sessions_by_user.values())
-        self.emit_to_sessions(event, payload, session_ids, project_id)
+        rows = await self._fetch_rows(select_recipient_session_ids(audience), {})
+        self.emit_to_sessions(event, payload, [session_id for (session_id,) in rows], project_id)
 
-    async def fetch_recipients(self, *queries: RecipientSelect) -> list[dict[UUID, set[UUID]]]:
-        """Return the session ids of each query by key, with an empty set for any other key.
+    async def fetch_recipients(
+        self, *queries: RecipientSelect, **parameters: Collection[UUID]
+    ) -> list[SessionsByKey]:
+        """Return the session ids of each query by key, with an empty set for any other key."""
+        recipients: list[SessionsByKey] = [defaultdict(set) for _ in queries]
+        id_lists = {name: list(ids) for name, ids in parameters.items()}
+        for session_id, key, index in await self._fetch_rows(combine_selects(*queries), id_lists):
+            recipients[index][key].add(session_id)
+        return recipients
 
-        A failure is logged and not raised, because the change is stored and clients refetch.
-        """
-        recipients: list[dict[UUID, set[UUID]]] = [defaultdict(set) for _ in queries]
-        parts = (query.add_columns(literal(index)) for index, query in enumerate(queries))
+    async def fetch_watchers(self, work: Collection[FleetWork]) -> list[SessionsByKey]:
+        """Return the reviewers of `work` by project, and its dispatchers by fleet."""
+        return await self.fetch_recipients(
+            select_reviewers_by_project(),
+            select_dispatchers_by_fleet(),
+            project_ids={item.project_id for item in work},
+            fleet_company_ids={item.fleet_company_id for item in work},
+        )
+
+    async def fetch_work_parties(self, work: Collection[DriverWork]) -> list[SessionsByKey]:
+        """Return the same as `fetch_watchers`, and the sessions of the drivers by user."""
+        return await self.fetch_recipients(
+            select_reviewers_by_project(),
+            select_dispatchers_by_fleet(),
+            select_sessions_by_user(),
+            project_ids={item.project_id for item in work},
+            fleet_company_ids={item.fleet_company_id for item in work},
+            user_ids={item.driver_id for item in work},
+        )
+
+    async def _fetch_rows(
+        self, query: Executable, parameters: dict[str, list[UUID]]
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        """A failure is logged and not raised, because the change is stored and clients refetch."""
         try:
             async with self._engine.connect() as connection:
-                for session_id, key, index in await connection.execute(union_all(*parts)):
-                    recipients[index][key].add(session_id)
+                return (await connection.execute(query, parameters)).all()
         except Exception as error:
             logger.warning("Selecting recipients failed: %s.", type(error).__name__)
-        return recipients
+            return []
 
     def emit_to_sessions(
         self, event: str, payload: Payload, session_ids: Collection[UUID], project_id: UUID | None

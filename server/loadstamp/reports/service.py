@@ -112,7 +112,7 @@ async def build_report(db: AsyncSession, scope: ReportScope) -> ReportOut:
             for row in rows
             if row.fleet_company_id and not row.truck_id
         ],
-        trucks=[TruckFiguresOut.model_validate(row) for row in rows if row.truck_id],
+        trucks=TruckFiguresOut.validate_rows(row for row in rows if row.truck_id),
         materials=merge_spellings(
             [MaterialTotalsOut.model_validate(row) for row in rows if row.material]
         ),

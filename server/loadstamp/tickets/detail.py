@@ -24,7 +24,7 @@ from loadstamp.tickets.schemas import (
     TicketTrackPoint,
 )
 from loadstamp.tickets.tracks import fetch_track, filter_usable_points
-from loadstamp.tickets.versions import get_dump_geofence, get_load_geofence, get_truck_at
+from loadstamp.tickets.versions import fetch_haul_versions
 
 
 def compute_duration_s(start: datetime | None, end: datetime | None) -> int | None:
@@ -65,13 +65,12 @@ async def fetch_ticket_detail(
     ]
     arrivals = select(KNOWN_LOAD_ARRIVAL, KNOWN_DUMP_ARRIVAL).where(Ticket.id == ticket.id)
     arrived_load_at, arrived_dump_at = (await db.execute(arrivals)).one()
+    versions = await fetch_haul_versions(db, [ticket])
     overlapping = select_visible_tickets(user).where(is_overlapping(ticket))
     return TicketDetailOut(
         **dict(summary),
+        **versions[ticket.id]._asdict(),
         contractor_name=(await fetch_labels(db, ticket)).contractor_name,
-        load_site=await get_load_geofence(db, ticket, ticket.load_site_id),
-        dump_site=await get_dump_geofence(db, ticket, ticket.dump_site_id),
-        capacity_tons=(await get_truck_at(db, ticket.truck_id, ticket.loaded_at)).capacity_tons,
         track=track,
         wait_seconds=compute_duration_s(arrived_load_at, ticket.loaded_at),
         haul_seconds=compute_duration_s(ticket.loaded_at, arrived_dump_at),

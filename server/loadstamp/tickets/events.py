@@ -4,7 +4,7 @@ from typing import Protocol
 from uuid import UUID
 
 from loadstamp.context import AppContext
-from loadstamp.realtime.recipients import DriverWork, select_work_parties
+from loadstamp.realtime.recipients import DriverWork
 from loadstamp.tickets.schemas import TicketChangedEvent
 
 TICKET_CHANGED = "ticket:changed"
@@ -24,8 +24,8 @@ async def publish_ticket_change(context: AppContext, tickets: Iterable[TicketRef
     groups: defaultdict[tuple[UUID, UUID], list[TicketReference]] = defaultdict(list)
     for ticket in tickets:
         groups[ticket.project_id, ticket.fleet_company_id].append(ticket)
-    publisher, parties = context.publisher, select_work_parties(tickets)
-    reviewers, dispatchers, drivers = await publisher.fetch_recipients(*parties)
+    publisher = context.publisher
+    reviewers, dispatchers, drivers = await publisher.fetch_work_parties(tickets)
     for (project_id, fleet_company_id), group in groups.items():
         event = TicketChangedEvent(
             project_id=project_id, ticket_id=group[0].id if len(group) == 1 else None

@@ -84,7 +84,7 @@ async def file_load(
     await fill_load(db, ticket, assignment, body)
     superseded_tickets = await supersede_open_ticket(db, context.settings, driver, body)
     await insert_ticket(db, ticket)
-    await refresh_flags(db, ticket)
+    await refresh_flags(db, [ticket])
     add_event(db, ticket, TicketAction.LOADED, driver)
     await record_status(
         db, assignment, HaulStatus.LOADED, body.loaded_at, lat=body.load_lat, lng=body.load_lng

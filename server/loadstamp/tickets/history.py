@@ -62,4 +62,4 @@ async def list_history(db: AsyncSession, ticket: Ticket) -> list[TicketEventOut]
         .where(TicketEvent.ticket_id == ticket.id)
         .order_by(TicketEvent.version)
     )
-    return [TicketEventOut.model_validate(row) for row in rows]
+    return TicketEventOut.validate_rows(rows)

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.context import AppContext
@@ -17,7 +17,7 @@ from loadstamp.models.tickets import NotDumpedReason, Ticket, TicketAction, Tick
 from loadstamp.settings import Settings
 from loadstamp.tickets.bodies import LoadFields
 from loadstamp.tickets.events import publish_ticket_change
-from loadstamp.tickets.evidence import list_unflagged_conflict_ids, recheck_by_ids, refresh_flags
+from loadstamp.tickets.evidence import list_unflagged_conflict_ids, recheck_matching, refresh_flags
 from loadstamp.tickets.history import add_event, list_field_changes
 from loadstamp.tickets.records import Facts, build_facts
 from loadstamp.tickets.revisions import sign_revision, sign_submission
@@ -27,6 +27,14 @@ from loadstamp.tickets.versions import (
     get_truck_at,
     set_dump_site,
     set_load_site,
+)
+
+TAKE_TICKET_NUMBER = (
+    update(Project)
+    .where(Project.id == bindparam("project_id"))
+    .values(last_ticket_number=Project.last_ticket_number + 1)
+    .returning(Project.last_ticket_number)
+    .execution_options(synchronize_session=False)
 )
 
 
@@ -74,12 +82,7 @@ async def fill_load(
 
 async def insert_ticket(db: AsyncSession, ticket: Ticket) -> None:
     """Take the project's next number. Its row lock lasts until the commit, so none is skipped."""
-    numbers = await db.scalars(
-        update(Project)
-        .where(Project.id == ticket.project_id)
-        .values(last_ticket_number=Project.last_ticket_number + 1)
-        .returning(Project.last_ticket_number)
-    )
+    numbers = await db.scalars(TAKE_TICKET_NUMBER, {"project_id": ticket.project_id})
     ticket.number = numbers.one()
     db.add(ticket)
     await db.flush()
@@ -100,7 +103,7 @@ async def submit_ticket(
     note: str | None = None,
 ) -> None:
     ticket.state = TicketState.SUBMITTED
-    await refresh_flags(db, ticket)
+    await refresh_flags(db, [ticket])
     await sign_submission(db, settings, ticket, action)
     add_event(db, ticket, action, actor, note=note)
 
@@ -115,7 +118,7 @@ async def revise_ticket(
     note: str | None = None,
 ) -> None:
     """Record what changed since `before`. An open ticket has no record to revise yet."""
-    await refresh_flags(db, ticket)
+    await refresh_flags(db, [ticket])
     await sign_revision(db, settings, ticket, action, before)
     changes = list_field_changes(before, build_facts(ticket))
     add_event(db, ticket, action, actor, note=note, changes=changes)
@@ -133,10 +136,8 @@ async def commit_tickets(
     earlier. A repeated operation runs this again, which completes an interrupted attempt.
     """
     await db.commit()
-    stale_ids = set(former_conflict_ids)
-    for ticket in tickets:
-        stale_ids |= await list_unflagged_conflict_ids(db, ticket)
-    rechecked_tickets = await recheck_by_ids(db, stale_ids)
+    stale_ids = {*former_conflict_ids, *await list_unflagged_conflict_ids(db, tickets)}
+    rechecked_tickets = await recheck_matching(db, Ticket.id.in_(stale_ids)) if stale_ids else []
     # Returns the connection to the pool, from which publishing takes its own.
     await db.commit()
     await publish_ticket_change(context, {*tickets, *rechecked_tickets})

@@ -57,7 +57,7 @@ async def fetch_assignment_page(
     )
     sort_key = (Truck.number, Assignment.id)
     rows, cursor = await fetch_page(db, query, page, sort_key, descending=False)
-    return Page(items=[TicketAssignmentOut.model_validate(row) for row in rows], next_cursor=cursor)
+    return Page(items=TicketAssignmentOut.validate_rows(rows), next_cursor=cursor)
 
 
 async def validate_work_date(

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, select
+from sqlalchemy import Select, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.load_totals import LOAD_TOTAL_COLUMNS
@@ -49,13 +49,16 @@ def select_ticket_rows(tickets: Select[Ticket]) -> Select[*tuple[Any, ...]]:
     )
 
 
+TICKET_ROW = select_ticket_rows(select(Ticket).where(Ticket.id == bindparam("ticket_id")))
+
+
 async def fetch_tickets(db: AsyncSession, tickets: Select[Ticket]) -> list[TicketOut]:
-    return [TicketOut.model_validate(row) for row in await db.execute(select_ticket_rows(tickets))]
+    return TicketOut.validate_rows(await db.execute(select_ticket_rows(tickets)))
 
 
 async def fetch_ticket(db: AsyncSession, ticket_id: UUID) -> TicketOut:
     """Return a ticket to which the caller has already checked access."""
-    [ticket] = await fetch_tickets(db, select(Ticket).where(Ticket.id == ticket_id))
+    [ticket] = TicketOut.validate_rows(await db.execute(TICKET_ROW, {"ticket_id": ticket_id}))
     return ticket
 
 
@@ -63,7 +66,7 @@ async def fetch_ticket_page(
     db: AsyncSession, tickets: Select[Ticket], page: PageRequest
 ) -> Page[TicketOut]:
     rows, cursor = await fetch_page(db, select_ticket_rows(tickets), page, SORT_KEY)
-    return Page(items=[TicketOut.model_validate(row) for row in rows], next_cursor=cursor)
+    return Page(items=TicketOut.validate_rows(rows), next_cursor=cursor)
 
 
 async def fetch_counts(db: AsyncSession, tickets: Select[Ticket]) -> TicketCountsOut:
@@ -84,7 +87,7 @@ async def fetch_day_totals(
         Ticket.work_date
     )
     rows, cursor = await fetch_page(db, query, page, [Ticket.work_date])
-    return Page(items=[TicketDayTotalsOut.model_validate(row) for row in rows], next_cursor=cursor)
+    return Page(items=TicketDayTotalsOut.validate_rows(rows), next_cursor=cursor)
 
 
 async def fetch_verified_tickets(db: AsyncSession, tickets: Select[Ticket]) -> VerifiedTicketsOut:

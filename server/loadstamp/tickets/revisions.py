@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from pydantic import ValidationError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -27,21 +27,26 @@ from loadstamp.tickets.records import (
 
 Fleet = aliased(Company, name="fleet")
 
+LABELS = (
+    select(
+        Project.name.label("project_name"),
+        Project.job_number,
+        Project.time_zone,
+        Company.name.label("contractor_name"),
+        Fleet.name.label("fleet_name"),
+    )
+    .join(Company, Company.id == Project.company_id)
+    .join(Fleet, Fleet.id == bindparam("fleet_company_id"))
+    .where(Project.id == bindparam("project_id"))
+    # The caller may be changing the ticket, which would otherwise be written twice.
+    .execution_options(autoflush=False)
+)
+
 
 async def fetch_labels(db: AsyncSession, ticket: Ticket) -> RecordLabels:
-    result = await db.execute(
-        select(
-            Project.name.label("project_name"),
-            Project.job_number,
-            Project.time_zone,
-            Company.name.label("contractor_name"),
-            Fleet.name.label("fleet_name"),
-        )
-        .join(Company, Company.id == Project.company_id)
-        .join(Fleet, Fleet.id == ticket.fleet_company_id)
-        .where(Project.id == ticket.project_id)
-    )
-    return RecordLabels.model_validate(result.one())
+    parameters = {"project_id": ticket.project_id, "fleet_company_id": ticket.fleet_company_id}
+    [labels] = RecordLabels.validate_rows(await db.execute(LABELS, parameters))
+    return labels
 
 
 async def list_revisions(db: AsyncSession, ticket: Ticket) -> Sequence[TicketRevision]:

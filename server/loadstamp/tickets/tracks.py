@@ -1,14 +1,16 @@
 """A ticket's own GPS track, copied from its assignment's pings."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import timedelta
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import JSON, Select, func, select, text
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from loadstamp.database import is_in_parameter
 from loadstamp.models.tickets import Ticket, TicketTrack
 from loadstamp.models.tracking import Ping
 from loadstamp.tracking.positions import is_position
@@ -34,45 +36,64 @@ def filter_usable_points(track: Sequence[TrackPoint]) -> list[TrackPoint]:
     return [point for point in track if is_usable_fix(point.lat, point.lng, point.accuracy_m)]
 
 
-async def fetch_stored_points(db: AsyncSession, ticket_id: UUID) -> list[TrackPoint]:
-    rows = await db.scalar(select(TicketTrack.points).where(TicketTrack.ticket_id == ticket_id))
-    return [TrackPoint(*row) for row in rows or []]
+@cache
+def select_track_sources() -> Select[UUID, list[Any], list[Any]]:
+    """Select each ticket's stored points, and the pings within its times in the same form.
 
-
-async def merge_pings(
-    db: AsyncSession, ticket: Ticket, stored_points: Sequence[TrackPoint]
-) -> list[TrackPoint]:
-    """Return `stored_points` and the assignment's pings within the ticket's times, in order."""
-    query = select(Ping.recorded_at, Ping.lat, Ping.lng, Ping.accuracy_m, Ping.mocked).where(
-        Ping.assignment_id == ticket.assignment_id,
-        Ping.recorded_at >= ticket.arrived_load_at - TRACK_MARGIN,
+    Takes the parameter `ticket_ids`.
+    """
+    unix_time = func.extract("epoch", Ping.recorded_at)
+    point = func.json_build_array(unix_time, Ping.lat, Ping.lng, Ping.accuracy_m, Ping.mocked)
+    pings = select(func.json_agg(point, type_=JSON)).where(
+        Ping.assignment_id == Ticket.assignment_id,
+        Ping.recorded_at >= Ticket.arrived_load_at - TRACK_MARGIN,
+        Ping.recorded_at <= func.coalesce(Ticket.ended_at + TRACK_MARGIN, text("'infinity'")),
     )
-    if ticket.ended_at is not None:
-        query = query.where(Ping.recorded_at <= ticket.ended_at + TRACK_MARGIN)
-    pings = [
-        TrackPoint(recorded_at.timestamp(), lat, lng, accuracy_m, mocked)
-        for recorded_at, lat, lng, accuracy_m, mocked in await db.execute(query)
-    ]
-    points_by_time = {point.unix_time: point for point in (*pings, *stored_points)}
-    return sorted(points_by_time.values())
+    return (
+        select(Ticket.id, TicketTrack.points, pings.scalar_subquery())
+        .outerjoin_from(Ticket, TicketTrack)
+        .where(is_in_parameter(Ticket.id, "ticket_ids"))
+    )
+
+
+@cache
+def upsert_track() -> Insert:
+    statement = insert(TicketTrack)
+    return statement.on_conflict_do_update(
+        index_elements=[TicketTrack.ticket_id], set_={"points": statement.excluded.points}
+    )
+
+
+def merge_points(*sources: list[Any] | None) -> list[TrackPoint]:
+    """Return the points of `sources` in order. For one time, the last source's point stands."""
+    points = (TrackPoint(*values) for source in sources for values in source or [])
+    return sorted({point.unix_time: point for point in points}.values())
 
 
 async def fetch_track(db: AsyncSession, ticket: Ticket) -> list[TrackPoint]:
     """Return the stored track, or the pings so far while the ticket is open."""
-    if ticket.ended_at is None:
-        return await merge_pings(db, ticket, [])
-    return await fetch_stored_points(db, ticket.id)
+    rows = await db.execute(select_track_sources(), {"ticket_ids": [ticket.id]})
+    _, stored_points, pings = rows.one()
+    return merge_points(pings if ticket.ended_at is None else stored_points)
 
 
-async def extend_track(db: AsyncSession, ticket: Ticket) -> list[TrackPoint]:
-    """Add newly arrived pings to the stored track of a submitted ticket, and return the track."""
-    stored_points = await fetch_stored_points(db, ticket.id)
-    track = await merge_pings(db, ticket, stored_points)
-    if len(track) > len(stored_points):
-        statement = insert(TicketTrack).values(ticket_id=ticket.id, points=track)
-        await db.execute(
-            statement.on_conflict_do_update(
-                index_elements=[TicketTrack.ticket_id], set_={"points": statement.excluded.points}
-            )
-        )
-    return track
+async def extend_tracks(
+    db: AsyncSession, tickets: Collection[Ticket]
+) -> dict[UUID, list[TrackPoint]]:
+    """Add newly arrived pings to the stored tracks of `tickets`, and return them by ticket id.
+
+    An open ticket has no track yet, and one whose positions were erased has none any more.
+    """
+    ticket_ids = [each.id for each in tickets if each.ended_at and each.location_salt is not None]
+    if not ticket_ids:
+        return {}
+    tracks, changed_rows = {}, []
+    for ticket_id, stored_points, pings in await db.execute(
+        select_track_sources(), {"ticket_ids": ticket_ids}
+    ):
+        track = tracks[ticket_id] = merge_points(pings, stored_points)
+        if len(track) > len(stored_points or []):
+            changed_rows.append({"ticket_id": ticket_id, "points": track})
+    if changed_rows:
+        await db.execute(upsert_track(), changed_rows)
+    return tracks

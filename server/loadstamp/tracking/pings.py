@@ -32,7 +32,7 @@ async def receive_pings(context: AppContext, session_id: UUID, upload: PingUploa
         # Outside the shared commit, so that only this phone waits; and before the reply, so that
         # the phone's retry repeats a recheck that failed.
         times = [ping.recorded_at for ping in upload.pings]
-        await recheck_tickets(context, upload.assignment_id, min(times), max(times))
+        await recheck_tickets(context, [upload.assignment_id], min(times), max(times))
     return stored.reply
 
 

@@ -4,14 +4,10 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, literal
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from loadstamp.models.dispatch import Assignment
 from loadstamp.realtime.publisher import Publisher
-from loadstamp.realtime.recipients import select_dispatchers_by_fleet, select_reviewers_by_project
-from loadstamp.tracking.queries import list_truck_statuses, select_truck_statuses
+from loadstamp.tracking.queries import fetch_truck_statuses
 from loadstamp.tracking.schemas import TruckStatusOut
 
 logger = logging.getLogger(__name__)
@@ -49,15 +45,8 @@ class PositionPublisher:
             await asyncio.sleep(PUBLISH_INTERVAL_S)
 
     async def _publish_positions(self, assignment_ids: list[UUID]) -> None:
-        is_pending = Assignment.id == any_(literal(assignment_ids, ARRAY(Uuid)))
-        async with self._engine.connect() as connection:
-            statuses = await list_truck_statuses(
-                connection, select_truck_statuses().where(is_pending)
-            )
-        reviewers, dispatchers = await self._publisher.fetch_recipients(
-            select_reviewers_by_project({status.project_id for status in statuses}),
-            select_dispatchers_by_fleet({status.fleet_company_id for status in statuses}),
-        )
+        statuses = await fetch_truck_statuses(self._engine, assignment_ids)
+        reviewers, dispatchers = await self._publisher.fetch_watchers(statuses)
 
         items_by_project: defaultdict[UUID, list[TruckStatusOut]] = defaultdict(list)
         items_by_project_and_fleet: defaultdict[tuple[UUID, UUID], list[TruckStatusOut]] = (

@@ -3,9 +3,10 @@ from functools import cache
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from loadstamp.clock import get_now
+from loadstamp.database import is_in_parameter
 from loadstamp.models.accounts import Company, User
 from loadstamp.models.dispatch import Assignment, AssignmentState, Shift
 from loadstamp.models.fleets import Truck
@@ -50,10 +51,22 @@ def select_truck_statuses() -> TruckStatusSelect:
     )
 
 
-async def list_truck_statuses(
-    db: AsyncSession | AsyncConnection, query: TruckStatusSelect
+STATUSES_BY_ASSIGNMENT = select_truck_statuses().where(
+    is_in_parameter(Assignment.id, "assignment_ids")
+)
+
+
+async def list_truck_statuses(db: AsyncSession, query: TruckStatusSelect) -> list[TruckStatusOut]:
+    return TruckStatusOut.validate_rows(await db.execute(query))
+
+
+async def fetch_truck_statuses(
+    engine: AsyncEngine, assignment_ids: list[UUID]
 ) -> list[TruckStatusOut]:
-    return [TruckStatusOut.model_validate(row._asdict()) for row in await db.execute(query)]
+    """Return the statuses of those of `assignment_ids` that are active."""
+    async with engine.connect() as connection:
+        rows = await connection.execute(STATUSES_BY_ASSIGNMENT, {"assignment_ids": assignment_ids})
+    return TruckStatusOut.validate_rows(rows)
 
 
 async def list_trail_points(db: AsyncSession, assignment_id: UUID) -> list[TrailPointOut]:
@@ -65,8 +78,6 @@ async def list_trail_points(db: AsyncSession, assignment_id: UUID) -> list[Trail
         .limit(MAX_TRAIL_POINT_COUNT)
     )
     rows = result.all()
-    return [
-        TrailPointOut.model_validate(row)
-        for row in reversed(rows)
-        if rows[0].recorded_at - row.recorded_at <= TRAIL_DURATION
-    ]
+    return TrailPointOut.validate_rows(
+        row for row in reversed(rows) if rows[0].recorded_at - row.recorded_at <= TRAIL_DURATION
+    )

@@ -52,8 +52,7 @@ async def recheck_tickets_since(
     context: AppContext, assignments: Sequence[Assignment], since: datetime
 ) -> None:
     """A late start or end changes which of the filed tickets lie inside a shift."""
-    for assignment in assignments:
-        await recheck_tickets(context, assignment.id, since, get_now())
+    await recheck_tickets(context, [each.id for each in assignments], since, get_now())
 
 
 async def get_ping_session_id(

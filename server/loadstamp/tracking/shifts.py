@@ -13,7 +13,6 @@ from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.dispatch import SHIFT_TIMEOUT, Assignment, AssignmentState, EndReason, Shift
 from loadstamp.models.projects import Project
 from loadstamp.models.tracking import INITIAL_STATUS
-from loadstamp.realtime.recipients import select_work_parties
 from loadstamp.tracking.positions import MAX_CLOCK_LEAD
 from loadstamp.tracking.schemas import AssignmentStateOut
 from loadstamp.tracking.statuses import set_live_status
@@ -211,8 +210,8 @@ async def publish_assignment_changes(
     """Emit `assignment:changed` to each driver and the watchers, in their sessions' own rooms."""
     if not assignments:
         return
-    publisher, parties = context.publisher, select_work_parties(assignments)
-    reviewers, dispatchers, drivers = await publisher.fetch_recipients(*parties)
+    publisher = context.publisher
+    reviewers, dispatchers, drivers = await publisher.fetch_work_parties(assignments)
     for assignment in assignments:
         watchers = reviewers[assignment.project_id] | dispatchers[assignment.fleet_company_id]
         session_ids = watchers | drivers[assignment.driver_id]

@@ -55,7 +55,7 @@ async def test_each_flag_is_raised_a_few_times(db):
 async def test_flags_equal_those_of_the_server_checks(db, sampled_tickets):
     seeded_flags = [ticket.flags for ticket in sampled_tickets]
     for ticket in sampled_tickets:
-        await refresh_flags(db, ticket)
+        await refresh_flags(db, [ticket])
     assert [ticket.flags for ticket in sampled_tickets] == seeded_flags
 
 

@@ -6,7 +6,7 @@ import psycopg
 import pytest
 import socketio
 
-from loadstamp.authorization import is_watcher_of
+from loadstamp.authorization import is_reviewer_of
 from loadstamp.health import Health
 from loadstamp.realtime.publisher import Publisher
 from tests.sockets import EVENT_TIMEOUT_S, RecordingSocket
@@ -25,7 +25,7 @@ async def test_publishing_does_not_wait_for_a_frozen_redis(context, job, sign_in
     with socket.create_server(("127.0.0.1", 0)) as listener:
         redis_url = f"redis://127.0.0.1:{listener.getsockname()[1]}"
         publisher = Publisher(context.realtime_engine, redis_url)
-        audience = is_watcher_of(job.project.id, job.fleet.id)
+        audience = is_reviewer_of(job.project.id)
         publishing = asyncio.create_task(publisher.publish_event("probe", Health(), audience))
         _, pending = await asyncio.wait([publishing], timeout=EVENT_TIMEOUT_S)
     await publisher.close()

@@ -1,12 +1,12 @@
 from sqlalchemy import false
 
-from loadstamp.authorization import is_watcher_of
+from loadstamp.authorization import is_dispatcher_of, is_reviewer_of
 from loadstamp.clock import get_now
 from loadstamp.health import Health
 
 
 async def publish_to_watchers(context, job):
-    audience = is_watcher_of(job.project.id, job.fleet.id)
+    audience = is_reviewer_of(job.project.id) | is_dispatcher_of([job.fleet.id])
     await context.publisher.publish_event("probe", Health(), audience, project_id=job.project.id)
 
 
