@@ -2,6 +2,7 @@
 
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 
 from babel.dates import format_date
 from babel.numbers import format_currency, format_decimal
@@ -17,6 +18,8 @@ def format_money(cents: int, currency: str, locale: Locale) -> str:
     return format_currency(Decimal(cents) / 100, currency, locale=get_regional_locale(locale))
 
 
+# An invoice repeats a few quantities over thousands of lines.
+@lru_cache(maxsize=1024)
 def format_quantity(quantity: Decimal, locale: Locale) -> str:
     return format_decimal(quantity, "#,##0.00", locale=get_regional_locale(locale))
 

@@ -21,6 +21,7 @@ GC_ALLOCATION_THRESHOLD = 20_000
 
 def create_production_app(settings: ProductionSettings) -> FastAPI:
     app = create_app(settings, create_production_gateways())
+    app.state.context.pdf_renderer.start_process()
     app.add_middleware(
         RateLimitMiddleware,
         session_limit=settings.requests_per_session_per_minute,

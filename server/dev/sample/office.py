@@ -77,8 +77,8 @@ async def create_invoices(context: AppContext, db: AsyncSession) -> None:
                 expected_total_cents=preview.total_cents,
                 expected_ticket_ids=[line.ticket_id for line in preview.lines if line.ticket_id],
             )
-        invoice_id, was_issued = await create_invoice(context, db, manager, body)
-        if was_issued:
+        invoice_id, issued_lines = await create_invoice(context, db, manager, body)
+        if issued_lines:
             invoice = await db.get_one(Invoice, invoice_id)
             invoice.issued_at = invoice.created_at = get_now() - timedelta(days=2)
             await db.commit()

@@ -1,4 +1,5 @@
 from dataclasses import fields
+from operator import attrgetter
 from typing import cast
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from loadstamp.invoices.pricing import PricedLine
 from loadstamp.models.invoices import InvoiceLine
 
 FIELD_NAMES = [field.name for field in fields(PricedLine)]
+get_field_values = attrgetter(*FIELD_NAMES)
 COPY_LINES = (
     f"COPY {InvoiceLine.__tablename__} "
     f"(invoice_id, line_index, is_live, {', '.join(FIELD_NAMES)}) FROM STDIN"
@@ -21,5 +23,4 @@ async def insert_lines(db: AsyncSession, invoice_id: UUID, lines: list[PricedLin
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
     async with connection.cursor() as cursor, cursor.copy(COPY_LINES) as copy:
         for index, line in enumerate(lines):
-            values = (getattr(line, name) for name in FIELD_NAMES)
-            await copy.write_row((invoice_id, index, True, *values))
+            await copy.write_row((invoice_id, index, True, *get_field_values(line)))

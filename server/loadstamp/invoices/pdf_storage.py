@@ -28,17 +28,15 @@ async def render_invoice_pdf(context: AppContext, invoice_id: UUID) -> None:
     async with context.open_session() as db:
         invoice = await fetch_invoice(db, invoice_id)
         locale = (await db.get_one(Invoice, invoice_id)).locale
-        rows = await db.execute(
+        result = await db.execute(
             select_lines(invoice_id)
             .add_columns(Ticket.verification_token.label("token"))
             .outerjoin(Ticket, Ticket.id == InvoiceLine.ticket_id)
         )
+    rows = result.all()
     lines = [
-        DocumentLine(
-            InvoiceLineOut.model_validate(row),
-            row.token and get_verification_url(context.settings, row.token),
-        )
-        for row in rows
+        DocumentLine(line, row.token and get_verification_url(context.settings, row.token))
+        for row, line in zip(rows, InvoiceLineOut.validate_rows(rows), strict=True)
     ]
     html = await asyncio.to_thread(render_invoice_html, invoice, lines, locale)
     pdf = await context.pdf_renderer.render_html(html)

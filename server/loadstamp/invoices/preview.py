@@ -45,6 +45,11 @@ def get_ticket_ids(lines: Sequence[PricedLine | InvoiceLineOut]) -> set[UUID]:
     return {line.ticket_id for line in lines if line.ticket_id}
 
 
+def describe_lines(lines: Sequence[PricedLine]) -> list[InvoiceLineOut]:
+    # A dict validates several times faster than attributes.
+    return [InvoiceLineOut.model_validate(vars(line)) for line in lines]
+
+
 def select_draft(scope: InvoiceScope) -> Select[Invoice]:
     return select(Invoice).where(
         is_of_fleet_project(Invoice, scope),
@@ -122,7 +127,7 @@ async def build_preview(db: AsyncSession, manager: User, scope: InvoiceScope) ->
         ticket_count=len(get_ticket_ids(lines)),
         draft_id=await db.scalar(select_draft(scope).with_only_columns(Invoice.id)),
         fleet_link_id=resolved.fleet_link_id,
-        lines=[InvoiceLineOut.model_validate(line) for line in lines],
+        lines=describe_lines(lines),
         exclusions=exclusions,
         earlier_unbilled=await fetch_earlier_unbilled(db, scope),
         volume_tickets=[VolumeTicketOut.model_validate(ticket) for ticket in volume_tickets],

@@ -11,6 +11,7 @@ from loadstamp.models.fleets import RateBasis
 from loadstamp.models.tickets import Unit
 
 SECONDS_PER_HOUR = 3600
+SECOND = timedelta(seconds=1)
 HUNDREDTH = Decimal("0.01")
 
 
@@ -25,7 +26,7 @@ class Interval(NamedTuple):
 
     @property
     def seconds(self) -> int:
-        return (self.ended_at - self.started_at) // timedelta(seconds=1)
+        return (self.ended_at - self.started_at) // SECOND
 
 
 class ApprovedTicket(NamedTuple):
@@ -176,7 +177,7 @@ def price_hourly_day(day: TruckDay) -> Iterator[PricedLine]:
 
     for ticket in day.tickets:
         previous_seconds = span.seconds if span else 0
-        span = get_span([span or ticket.interval, ticket.interval])
+        span = get_span([span, ticket.interval]) if span else ticket.interval
         seconds = span.seconds - previous_seconds
         hours = convert_to_hours(seconds)
         yield create_ticket_line(ticket, day.price, hours, add_seconds(seconds), seconds)

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from loadstamp.authorization import select_visible_invoices
-from loadstamp.invoices.preview import get_ticket_ids, get_total_cents
+from loadstamp.invoices.preview import describe_lines, get_ticket_ids, get_total_cents
 from loadstamp.invoices.pricing import PricedLine, price_truck_days
 from loadstamp.invoices.schemas import (
     InvoiceDetailOut,
@@ -96,7 +96,9 @@ def select_lines(invoice_id: UUID) -> Select[*tuple[Any, ...]]:
 
 def attach_lines(invoice: InvoiceOut, lines: list[PricedLine]) -> InvoiceDetailOut:
     totals = {"total_cents": get_total_cents(lines), "ticket_count": len(get_ticket_ids(lines))}
-    return InvoiceDetailOut.model_validate(dict(invoice) | totals | {"lines": lines})
+    return InvoiceDetailOut.model_validate(
+        dict(invoice) | totals | {"lines": describe_lines(lines)}
+    )
 
 
 async def fetch_invoice_detail(db: AsyncSession, invoice_id: UUID) -> InvoiceDetailOut:
@@ -105,5 +107,5 @@ async def fetch_invoice_detail(db: AsyncSession, invoice_id: UUID) -> InvoiceDet
     if invoice.state == InvoiceState.DRAFT:
         work = await load_unbilled_work(db, InvoiceScope.model_validate(invoice))
         return attach_lines(invoice, price_truck_days(work.truck_days))
-    lines = (await db.execute(select_lines(invoice_id))).all()
+    lines = InvoiceLineOut.validate_rows(await db.execute(select_lines(invoice_id)))
     return InvoiceDetailOut.model_validate(dict(invoice) | {"lines": lines})

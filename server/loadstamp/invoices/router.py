@@ -10,6 +10,7 @@ from loadstamp.dependencies import Context, Database
 from loadstamp.errors import ConflictError
 from loadstamp.invoices import adjustments, preview, queries, service
 from loadstamp.invoices.pdf_storage import get_pdf_path, try_render_invoice_pdf
+from loadstamp.invoices.pricing import PricedLine
 from loadstamp.invoices.schemas import (
     BillableTonsUpdate,
     HourlyDeductionCreate,
@@ -43,9 +44,13 @@ async def get_visible_invoice(db: Database, user: InvoiceReader, invoice_id: UUI
 VisibleInvoice = Annotated[Invoice, Depends(get_visible_invoice)]
 
 
-async def fetch_detail_and_close_session(db: Database, invoice_id: UUID) -> InvoiceDetailOut:
+async def fetch_detail_and_close_session(
+    db: Database, invoice_id: UUID, issued_lines: list[PricedLine] | None = None
+) -> InvoiceDetailOut:
     """Close the session early, because it otherwise stays open during background tasks."""
     async with db:
+        if issued_lines:
+            return queries.attach_lines(await queries.fetch_invoice(db, invoice_id), issued_lines)
         return await queries.fetch_invoice_detail(db, invoice_id)
 
 
@@ -83,10 +88,10 @@ async def preview_invoice(db: Database, manager: Manager, body: InvoiceScope) ->
 async def create_invoice(
     context: Context, db: Database, manager: Manager, tasks: BackgroundTasks, body: InvoiceCreate
 ) -> InvoiceDetailOut:
-    invoice_id, was_issued = await service.create_invoice(context, db, manager, body)
-    if was_issued:
+    invoice_id, issued_lines = await service.create_invoice(context, db, manager, body)
+    if issued_lines:
         tasks.add_task(try_render_invoice_pdf, context, invoice_id)
-    return await fetch_detail_and_close_session(db, invoice_id)
+    return await fetch_detail_and_close_session(db, invoice_id, issued_lines)
 
 
 @router.get("/invoices/{invoice_id}")
@@ -108,9 +113,9 @@ async def issue_invoice(
     invoice_id: UUID,
     body: InvoiceIssue,
 ) -> InvoiceDetailOut:
-    if await service.issue_invoice(context, db, manager, invoice_id, body):
+    if issued_lines := await service.issue_invoice(context, db, manager, invoice_id, body):
         tasks.add_task(try_render_invoice_pdf, context, invoice_id)
-    return await fetch_detail_and_close_session(db, invoice_id)
+    return await fetch_detail_and_close_session(db, invoice_id, issued_lines)
 
 
 @router.post("/invoices/{invoice_id}/mark-paid")

@@ -14,7 +14,7 @@ from loadstamp.invoices.access import lock_contractor, resolve_scope
 from loadstamp.invoices.line_insertion import insert_lines
 from loadstamp.invoices.notifications import notify_fleet
 from loadstamp.invoices.preview import get_ticket_ids, get_total_cents, select_draft
-from loadstamp.invoices.pricing import price_truck_days
+from loadstamp.invoices.pricing import PricedLine, price_truck_days
 from loadstamp.invoices.schemas import InvoiceCreate, InvoiceIssue, InvoiceScope
 from loadstamp.invoices.unbilled_work import load_unbilled_work, select_live_lines
 from loadstamp.models.accounts import Company, User
@@ -68,8 +68,8 @@ async def save_draft(db: AsyncSession, manager: User, body: InvoiceCreate) -> In
 
 async def create_invoice(
     context: AppContext, db: AsyncSession, manager: User, body: InvoiceCreate
-) -> tuple[UUID, bool]:
-    """Save a draft, or issue it at once. Return its id, and whether this call issued it."""
+) -> tuple[UUID, list[PricedLine] | None]:
+    """Save a draft, or issue it at once. Return its id, and its lines if this call issued it."""
     invoice = await save_draft(db, manager, body)
     if body.issue:
         return invoice.id, await issue_invoice(context, db, manager, invoice.id, body.issue)
@@ -79,7 +79,7 @@ async def create_invoice(
         invoice.total_cents = get_total_cents(lines)
         invoice.ticket_count = len(get_ticket_ids(lines))
     await db.commit()
-    return invoice.id, False
+    return invoice.id, None
 
 
 def check_preview(expected: InvoiceIssue, total_cents: int, ticket_ids: set[UUID]) -> None:
@@ -93,8 +93,8 @@ def check_preview(expected: InvoiceIssue, total_cents: int, ticket_ids: set[UUID
 
 async def issue_invoice(
     context: AppContext, db: AsyncSession, manager: User, invoice_id: UUID, expected: InvoiceIssue
-) -> bool:
-    """Issue a draft. Return False for a repeat of the request that issued it."""
+) -> list[PricedLine] | None:
+    """Issue a draft and return its lines, or None for a repeat of the request that issued it."""
     invoice = await lock_invoice(db, manager, invoice_id)
     if invoice.state in (InvoiceState.ISSUED, InvoiceState.PAID):
         stored_ids = await db.scalars(
@@ -102,7 +102,7 @@ async def issue_invoice(
         )
         check_preview(expected, invoice.total_cents, set(filter(None, stored_ids)))
         await db.commit()
-        return False
+        return None
     require_state(invoice, InvoiceState.DRAFT)
 
     work = await load_unbilled_work(db, InvoiceScope.model_validate(invoice), lock=True)
@@ -125,7 +125,7 @@ async def issue_invoice(
     invoice.issued_by_id = manager.id
     await insert_lines(db, invoice.id, lines)
     await commit_ticket_state(context, db, invoice, TicketState.INVOICED)
-    return True
+    return lines
 
 
 async def delete_draft(db: AsyncSession, manager: User, invoice_id: UUID) -> None:

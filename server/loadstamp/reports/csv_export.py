@@ -1,11 +1,12 @@
 """Streams one CSV row per ticket. PostgreSQL formats the cells, which keeps large exports fast."""
 
+import asyncio
 import csv
 from collections.abc import AsyncIterator, Iterable, Sequence
 from io import StringIO
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, case, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.models.accounts import Company, Locale, User
@@ -32,7 +33,15 @@ def select_rows(scope: ReportScope) -> tuple[list[str], Select[*tuple[Any, ...]]
     """Return the header row and the select of the other rows."""
     locale, time_zone = scope.user.locale, scope.project.time_zone
     timed_tickets = build_timed_tickets(scope, *Ticket.__table__.columns)
-    ticket = timed_tickets.c
+    # Sorted before its cells are formatted, so that PostgreSQL formats each chunk on demand.
+    ticket = (
+        select(timed_tickets, Company.name.label("fleet_name"), User.name.label("driver_name"))
+        .join_from(timed_tickets, Company, Company.id == timed_tickets.c.fleet_company_id)
+        .join(User, User.id == timed_tickets.c.driver_id)
+        .order_by(timed_tickets.c.number)
+        .subquery()
+        .c
+    )
 
     def format_instant(instant: ColumnElement[Any]) -> ColumnElement[str]:
         return func.to_char(func.timezone(time_zone, instant), "YYYY-MM-DD HH24:MI:SS")
@@ -41,9 +50,9 @@ def select_rows(scope: ReportScope) -> tuple[list[str], Select[*tuple[Any, ...]]
     columns: list[tuple[str, str, ColumnElement[Any]]] = [
         ("Ticket", "Boleta", ticket.number),
         ("Work date", "Día de trabajo", ticket.work_date),
-        ("Fleet", "Flota", escape_formula(Company.name)),
+        ("Fleet", "Flota", escape_formula(ticket.fleet_name)),
         ("Truck", "Camión", escape_formula(ticket.truck_number)),
-        ("Driver", "Conductor", escape_formula(User.name)),
+        ("Driver", "Conductor", escape_formula(ticket.driver_name)),
         ("Material", "Material", escape_formula(ticket.material)),
         ("Tons", "Toneladas", case((ticket.unit == Unit.TONS, ticket.quantity))),
         ("Cubic yards", "Yardas cúbicas", case((ticket.unit == Unit.CUBIC_YARDS, ticket.quantity))),
@@ -63,14 +72,7 @@ def select_rows(scope: ReportScope) -> tuple[list[str], Select[*tuple[Any, ...]]
         ("Flags", "Avisos", func.jsonb_array_length(ticket.flags)),
     ]
     headers = [english if locale == Locale.EN else spanish for english, spanish, _ in columns]
-    query = (
-        select(*(cell for _, _, cell in columns))
-        .select_from(timed_tickets)
-        .join(Company, Company.id == ticket.fleet_company_id)
-        .join(User, User.id == ticket.driver_id)
-        .order_by(ticket.number)
-    )
-    return headers, query
+    return headers, select(*(cast(cell, Text) for _, _, cell in columns)).order_by(ticket.number)
 
 
 def format_csv_rows(rows: Iterable[Sequence[object]]) -> str:
@@ -84,5 +86,10 @@ async def stream_csv(db: AsyncSession, scope: ReportScope) -> AsyncIterator[str]
     connection = await db.connection()
     result = await connection.stream(query.execution_options(yield_per=CHUNK_ROW_COUNT))
     yield BYTE_ORDER_MARK + format_csv_rows([headers])
-    async for rows in result.partitions():
-        yield format_csv_rows(rows)
+    rows = await result.fetchmany()
+    while rows:
+        # PostgreSQL prepares the next chunk while this one is written.
+        rows, text = await asyncio.gather(
+            result.fetchmany(), asyncio.to_thread(format_csv_rows, rows)
+        )
+        yield text

@@ -4,7 +4,6 @@
 <meta charset="utf-8">
 <title>{{ text.invoice }} {{ invoice.number }}</title>
 <style>
-{% include "fonts.css" %}
 {% include "invoices/invoice.css" %}
 </style>
 </head>

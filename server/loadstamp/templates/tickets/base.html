@@ -8,7 +8,6 @@
 <style>
 {% include "tickets/base.css" %}
 {% block style %}{% include "tickets/page.css" %}{% endblock %}
-{% include "fonts.css" %}
 </style>
 </head>
 <body>
@@ -16,5 +15,7 @@
 <div class="brand"><img src="{{ encode_data_url('templates/logo.svg') }}" alt="">Loadstamp</div>
 {% block content %}{% endblock %}
 </main>
+{# Last, so that a phone with a weak signal shows the page before the fonts arrive. #}
+{% block fonts %}<style>{% include "fonts.css" %}</style>{% endblock %}
 </body>
 </html>

@@ -1,6 +1,8 @@
 {% extends "tickets/base.html" %}
 {% block title %}{{ text.page.ticket.format(number=facts.number) }}{% endblock %}
 {% block style %}{% include "tickets/ticket.css" %}{% endblock %}
+{# The PDF renderer supplies the fonts. #}
+{% block fonts %}{% endblock %}
 {% block content %}
 {% import "tickets/parts.html" as parts with context %}
 <header>
