@@ -16,7 +16,9 @@ from loadstamp.rate_limit import RateLimitMiddleware
 # Longer than a proxy's idle timeout, so that it never reuses a connection that is closing.
 KEEP_ALIVE_TIMEOUT_S = 130
 SHUTDOWN_TIMEOUT_S = 15
-GC_ALLOCATION_THRESHOLD = 20_000
+# Young collections are rare, for ping ingest. A full one follows every few of them, because a
+# closed socket leaves about 20 KB in reference cycles of the oldest generation.
+GC_THRESHOLDS = (20_000, 1, 1)
 
 
 def create_production_app(settings: ProductionSettings) -> FastAPI:
@@ -35,7 +37,7 @@ def create_production_app(settings: ProductionSettings) -> FastAPI:
 def serve_app(app: ASGIApp, settings: ProductionSettings) -> None:
     # A full collection over the imported modules would stall ping ingest.
     gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
     uvicorn.run(
         app,
         host=settings.host,

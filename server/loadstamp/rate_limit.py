@@ -62,9 +62,12 @@ class RateLimitMiddleware:
         )
 
     def _throttle_socket(self, receive: Receive) -> Receive:
+        # The counter holds its keys until the next window, so the key must not refer to the socket.
+        socket_key = object()
+
         async def receive_within_limit() -> Message:
             message = await receive()
-            if not self._sessions.admit_request(receive_within_limit):
+            if not self._sessions.admit_request(socket_key):
                 await sleep(get_remaining_window_s())
             return message
 

@@ -13,6 +13,17 @@ MAX_SIZE = (2048, 2048)
 JPEG_QUALITY = 85
 
 
+def flatten_to_rgb(image: Image.Image) -> Image.Image:
+    """Return a copy without metadata, in which transparent areas are white."""
+    flat_image = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
+        image = image.convert("RGBA")
+        flat_image.paste(image, mask=image)
+    else:
+        flat_image.paste(image)
+    return flat_image
+
+
 def encode_clean_jpeg(upload: BinaryIO) -> bytes:
     """Return the image upright and within MAX_SIZE, as a JPEG that holds only its pixels."""
     try:
@@ -22,13 +33,11 @@ def encode_clean_jpeg(upload: BinaryIO) -> bytes:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise ValueError(f"size {image.size} exceeds {MAX_PIXEL_COUNT} pixels")
             image.thumbnail(MAX_SIZE)
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+            ImageOps.exif_transpose(image, in_place=True)
+            clean_image = flatten_to_rgb(image)
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:
         message = f"photo must be a complete JPEG, PNG or WebP of at most {MAX_PIXEL_COUNT} pixels."
         raise InvalidInputError("invalid_photo", message) from error
-    # A new image carries no metadata, and gives transparent areas a background.
-    clean_image = Image.new("RGB", upright_image.size, "white")
-    clean_image.paste(upright_image, mask=upright_image)
     output = BytesIO()
     clean_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
