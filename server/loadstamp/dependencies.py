@@ -2,7 +2,8 @@ from collections.abc import AsyncIterator
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import Depends, Header, Request
+from fastapi import Depends, Header
+from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from loadstamp.clock import get_now
@@ -10,7 +11,7 @@ from loadstamp.context import AppContext
 from loadstamp.schemas import Timestamp
 
 
-async def get_context(request: Request) -> AppContext:
+async def get_context(request: HTTPConnection) -> AppContext:
     context: AppContext = request.app.state.context
     return context
 

@@ -1,44 +1,37 @@
 from collections.abc import Awaitable, Callable
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPBearer
 
 from loadstamp.auth.sessions import authenticate_session
 from loadstamp.auth.tokens import decode_session_token, decode_sign_up_token
 from loadstamp.authorization import CONTRACTOR_ROLES, require_role
-from loadstamp.dependencies import Context, Database
+from loadstamp.dependencies import Database, get_context
 from loadstamp.errors import UnauthenticatedError
 from loadstamp.models.accounts import Role, User
-
-bearer_scheme = HTTPBearer(auto_error=False)
-
-
-async def get_bearer_token(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str:
-    if credentials is None:
-        raise UnauthenticatedError("unauthenticated", "The Authorization header is missing.")
-    return credentials.credentials
+from loadstamp.settings import Settings
 
 
-BearerToken = Annotated[str, Depends(get_bearer_token)]
+class BearerSubject(HTTPBearer):
+    """Decodes the bearer token. It is one dependency, because each further one slows every ping."""
+
+    def __init__(self, decode_token: Callable[[Settings, str], object]) -> None:
+        super().__init__(scheme_name="HTTPBearer", auto_error=False)
+        self._decode_token = decode_token
+
+    async def __call__(self, request: HTTPConnection) -> Any:
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise UnauthenticatedError("unauthenticated", "The Authorization header is missing.")
+        return self._decode_token((await get_context(request)).settings, credentials.credentials)
 
 
-async def get_session_id(context: Context, token: BearerToken) -> UUID:
-    return decode_session_token(context.settings, token)
-
-
-SessionId = Annotated[UUID, Depends(get_session_id)]
-
-
-async def get_verified_email(context: Context, token: BearerToken) -> str:
-    return decode_sign_up_token(context.settings, token)
-
-
+SessionId = Annotated[UUID, Depends(BearerSubject(decode_session_token))]
 # The email of a sign-up token, whose holder has no account yet.
-VerifiedEmail = Annotated[str, Depends(get_verified_email)]
+VerifiedEmail = Annotated[str, Depends(BearerSubject(decode_sign_up_token))]
 
 
 async def get_current_user(db: Database, session_id: SessionId) -> User:

@@ -1,4 +1,5 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from hashlib import sha256
 from uuid import UUID
 
@@ -19,6 +20,9 @@ from loadstamp.tickets.records import build_facts
 MEGABYTE = 1024 * 1024
 MAX_PHOTO_MEGABYTES = 10
 
+# One photo at a time: decoding takes tens of megabytes, which the allocator keeps for each thread.
+photo_executor = ThreadPoolExecutor(max_workers=1)
+
 
 async def attach_photo(
     context: AppContext, db: AsyncSession, driver: User, ticket_id: UUID, upload: UploadFile
@@ -30,7 +34,7 @@ async def attach_photo(
         raise InvalidInputError("photo_too_large", message, {"maxMegabytes": MAX_PHOTO_MEGABYTES})
     # Returns the connection to the pool while the image decodes.
     await db.commit()
-    content = await asyncio.to_thread(encode_clean_jpeg, upload.file)
+    content = await asyncio.wrap_future(photo_executor.submit(encode_clean_jpeg, upload.file))
     photo_sha256 = sha256(content).hexdigest()
 
     ticket = await get_visible(db, select_driven_tickets(driver), ticket_id, lock=True)

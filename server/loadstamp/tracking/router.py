@@ -1,19 +1,15 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials
+from fastapi import APIRouter, Request
 
 from loadstamp.auth.dependencies import (
     CurrentUser,
     Dispatcher,
     OfficeUser,
+    SessionId,
     UploadingUser,
-    bearer_scheme,
-    get_bearer_token,
-    get_session_id,
 )
 from loadstamp.authorization import (
     build_work_scope,
@@ -55,18 +51,9 @@ async def recheck_tickets_since(
     await recheck_tickets(context, [each.id for each in assignments], since, get_now())
 
 
-async def get_ping_session_id(
-    request: Request,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> UUID:
-    """`SessionId` as one dependency: on this hot path, resolving each further one is costly."""
-    return await get_session_id(await get_context(request), await get_bearer_token(credentials))
-
-
 @router.post("/pings")
-async def upload_pings(
-    request: Request, session_id: Annotated[UUID, Depends(get_ping_session_id)], body: PingUpload
-) -> PingUploadOut:
+async def upload_pings(request: Request, session_id: SessionId, body: PingUpload) -> PingUploadOut:
+    # `Context` would be one more dependency to resolve for each ping.
     return await receive_pings(await get_context(request), session_id, body)
 
 
