@@ -25,7 +25,7 @@ from dev.router import create_dev_router
 from dev.sample.seed import seed_database
 from dev.settings import configure_dev_logging, create_dev_settings, get_dev_port
 from dev.timer import run_periodic_jobs
-from loadstamp.app import create_app
+from loadstamp.app import add_socket_server, create_app
 from loadstamp.context import Gateways
 from loadstamp.operation_id import OPERATION_ID_HEADER
 from loadstamp.settings import Settings
@@ -86,7 +86,7 @@ def run_dev_server() -> None:
         # End-to-end tests sign every user in from the loopback address.
         settings.code_requests_per_address_per_10_minutes = 100_000
         app = create_dev_app(settings, should_seed=arguments.seed)
-        uvicorn.run(app, host=arguments.host, port=port, log_level="warning")
+        uvicorn.run(add_socket_server(app), host=arguments.host, port=port, log_level="warning")
 
 
 if __name__ == "__main__":

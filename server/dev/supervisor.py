@@ -14,12 +14,14 @@ import uvicorn
 from dev.databases import exit_without_postgresql, open_temporary_database
 from dev.main import create_dev_app
 from dev.settings import create_dev_settings, get_dev_port
+from loadstamp.app import add_socket_server
 
 
 def serve_api(database_url: str, data_directory: Path) -> None:
     port = get_dev_port()
     settings = create_dev_settings(database_url, f"http://localhost:{port}", data_directory)
-    uvicorn.run(create_dev_app(settings), host="127.0.0.1", port=port, log_level="warning")
+    app = add_socket_server(create_dev_app(settings))
+    uvicorn.run(app, host="127.0.0.1", port=port, log_level="warning")
 
 
 def supervise_api(database_url: str, data_directory: Path) -> None:

@@ -1,9 +1,9 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from functools import partial
 
 import socketio
 from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 from loadstamp.auth.router import router as auth_router
 from loadstamp.broadcasts.router import router as broadcasts_router
@@ -74,6 +74,10 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     context = app.state.context = create_context(settings, gateways)
     add_room_handlers(context)
     add_ping_handler(context)
-    # As a middleware and not a mount, so that an open socket holds none of the routing stack.
-    app.add_middleware(partial(socketio.ASGIApp, context.publisher.server))
     return app
+
+
+def add_socket_server(app: FastAPI) -> ASGIApp:
+    """Serve Socket.IO in front of `app`, so that an open socket holds none of its stack."""
+    socket_app: ASGIApp = socketio.ASGIApp(app.state.context.publisher.server, app)
+    return socket_app

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -10,6 +11,7 @@ from loadstamp.gateways.push import PushGateway
 from loadstamp.pdf import PdfRenderer
 from loadstamp.realtime.publisher import Publisher
 from loadstamp.settings import Settings
+from loadstamp.tickets.photo_encoding import PhotoEncoder
 from loadstamp.tracking.ping_writer import PingWriter
 from loadstamp.tracking.position_publisher import PositionPublisher
 
@@ -34,11 +36,15 @@ class AppContext:
     # request that holds a connection never waits for a second one from the same pool.
     realtime_engine: AsyncEngine
     open_session: SessionFactory
+    # Admits the drivers' ticket writes in order. Each takes a connection several times, so a burst
+    # that queued at the pool instead would make each wait several times, and other requests too.
+    ticket_write_slots: asyncio.Semaphore
     publisher: Publisher
     ping_writer: PingWriter
     mailer: Mailer
     push: PushGateway
     pdf_renderer: PdfRenderer
+    photo_encoder: PhotoEncoder
 
 
 def create_context(settings: Settings, gateways: Gateways) -> AppContext:
@@ -54,11 +60,13 @@ def create_context(settings: Settings, gateways: Gateways) -> AppContext:
         engine=engine,
         realtime_engine=realtime_engine,
         open_session=open_session,
+        ticket_write_slots=asyncio.Semaphore(settings.database_pool_size),
         publisher=publisher,
         ping_writer=PingWriter(realtime_engine, PositionPublisher(realtime_engine, publisher)),
         mailer=gateways.mailer,
         push=gateways.create_push_gateway(open_session, publisher),
         pdf_renderer=PdfRenderer(),
+        photo_encoder=PhotoEncoder(),
     )
 
 
@@ -68,6 +76,7 @@ async def closing_context(context: AppContext) -> AsyncIterator[AppContext]:
         yield context
     finally:
         context.pdf_renderer.close()
+        context.photo_encoder.close()
         await context.ping_writer.close()
         await context.publisher.close()
         await context.realtime_engine.dispose()

@@ -1,66 +1,7 @@
 """The production API. `python -m loadstamp.main` serves one process on HOST and PORT."""
 
-import gc
-
-import uvicorn
-from fastapi import FastAPI
-from starlette.types import ASGIApp
-
-from loadstamp.app import MAX_BODY_BYTES, create_app
-from loadstamp.gateways.production import create_production_gateways
-from loadstamp.https import HttpsMiddleware
-from loadstamp.logs import FailureLogMiddleware, configure_logging
-from loadstamp.production_settings import ProductionSettings
-from loadstamp.rate_limit import RateLimitMiddleware
-
-# Longer than a proxy's idle timeout, so that it never reuses a connection that is closing.
-KEEP_ALIVE_TIMEOUT_S = 130
-SHUTDOWN_TIMEOUT_S = 15
-# Young collections are rare, for ping ingest. A full one follows every few of them, because a
-# closed socket leaves about 20 KB in reference cycles of the oldest generation.
-GC_THRESHOLDS = (20_000, 1, 1)
-
-
-def create_production_app(settings: ProductionSettings) -> FastAPI:
-    app = create_app(settings, create_production_gateways())
-    app.state.context.pdf_renderer.start_process()
-    app.add_middleware(
-        RateLimitMiddleware,
-        session_limit=settings.requests_per_session_per_minute,
-        address_limit=settings.requests_per_address_per_minute,
-    )
-    app.add_middleware(HttpsMiddleware)
-    app.add_middleware(FailureLogMiddleware)
-    return app
-
-
-def serve_app(app: ASGIApp, settings: ProductionSettings) -> None:
-    # A full collection over the imported modules would stall ping ingest.
-    gc.freeze()
-    gc.set_threshold(*GC_THRESHOLDS)
-    uvicorn.run(
-        app,
-        host=settings.host,
-        port=settings.port,
-        ssl_certfile=settings.tls_certificate_file,
-        ssl_keyfile=settings.tls_key_file,
-        proxy_headers=bool(settings.trusted_proxies),
-        forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
-        ws_max_size=MAX_BODY_BYTES,
-        # Compression costs about 40 KB of memory for each socket.
-        ws_per_message_deflate=False,
-        # Socket.IO has a heartbeat of its own.
-        ws_ping_interval=None,
-        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
-        server_header=False,
-        # Paths hold verification tokens and invite codes.
-        access_log=False,
-        log_config=None,
-    )
-
-
 if __name__ == "__main__":
-    configure_logging()
-    production_settings = ProductionSettings()
-    serve_app(create_production_app(production_settings), production_settings)
+    # Imported here, because each child process runs this module again and needs none of the app.
+    from loadstamp.production import serve_production_api
+
+    serve_production_api()

@@ -4,16 +4,17 @@ import socket
 import pytest
 import uvicorn
 from httpx2 import ASGITransport, AsyncClient
-from sqlalchemy import text
+from sqlalchemy import Engine, event, text
 
 from dev.databases import open_temporary_database
 from dev.mailer import LoggingMailer
 from dev.push import RecordingPushGateway
 from dev.settings import create_dev_settings
-from loadstamp.app import create_app
+from loadstamp.app import add_socket_server, create_app
 from loadstamp.auth.sessions import create_session_token
 from loadstamp.context import Gateways
 from loadstamp.models.base import Base
+from loadstamp.notifications.gateway import StoredPushGateway
 from tests.factories import Factory
 from tests.sockets import RecordingSocket
 
@@ -104,7 +105,8 @@ def sign_in(app, create_token):
 async def server_url(app):
     """Serve the app on a free loopback port."""
     listener = socket.create_server(("127.0.0.1", 0))
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_level="warning"))
+    config = uvicorn.Config(add_socket_server(app), lifespan="off", log_level="warning")
+    server = uvicorn.Server(config)
     serving = asyncio.create_task(server.serve([listener]))
     yield f"http://127.0.0.1:{listener.getsockname()[1]}"
     server.should_exit = True
@@ -127,3 +129,23 @@ async def connect_socket(server_url, create_token):
     yield connect_socket
     for recording_socket in sockets:
         await recording_socket.client.disconnect()
+
+
+@pytest.fixture
+def count_queries(context, monkeypatch):
+    """Return a function that posts, with the production push gateway, and counts the queries."""
+    gateway = StoredPushGateway(context.open_session, context.publisher)
+    monkeypatch.setattr(context.push, "send_batch", gateway.send_batch)
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    async def count_queries(client, path, body=None):
+        statements.clear()
+        (await client.post(path, json=body)).raise_for_status()
+        return len(statements)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    yield count_queries
+    event.remove(Engine, "before_cursor_execute", record_statement)

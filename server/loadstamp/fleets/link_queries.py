@@ -129,7 +129,9 @@ async def describe_links(
         Assignment.project_id.in_([counted.id for counted in counted_projects]),
     )
     loads = select_visible_tickets(user).where(
-        IS_COMPLETED_LOAD, is_ticket_of_today(counted_projects)
+        IS_COMPLETED_LOAD,
+        is_ticket_of_today(counted_projects),
+        Ticket.fleet_company_id.in_({link.fleet_company_id for link in links}),
     )
     truck_counts = await count_work_by_link(db, assignments, Assignment)
     load_counts = await count_work_by_link(db, loads, Ticket)

@@ -2,7 +2,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from datetime import datetime, time, timedelta
 from decimal import Decimal
-from typing import TypeVar
+from typing import NamedTuple, TypeVar
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, exists, func, select
@@ -33,12 +33,21 @@ from loadstamp.projects.schemas import (
     FleetActivityOut,
     HourlyLoadsOut,
     OpenRequestOut,
+    ProjectOut,
     ReviewCountsOut,
     SetupProgressOut,
 )
 from loadstamp.reports.timings import apply_truck_day_window
 
 PartT = TypeVar("PartT")
+
+
+class Outline(NamedTuple):
+    """The parts of the dashboard that read no ticket."""
+
+    project: ProjectOut
+    open_requests: list[OpenRequestOut]
+    setup: SetupProgressOut
 
 
 async def list_hours(
@@ -156,8 +165,16 @@ async def get_setup_progress(db: AsyncSession, project: Project) -> SetupProgres
     return SetupProgressOut.model_validate(progress.one())
 
 
+async def get_outline(db: AsyncSession, user: User, project: Project) -> Outline:
+    return Outline(
+        project=await describe_project(db, user, project),
+        open_requests=await list_open_requests(db, user, project),
+        setup=await get_setup_progress(db, project),
+    )
+
+
 async def build_dashboard(context: AppContext, user: User, project: Project) -> DashboardOut:
-    """Read the ticket aggregates concurrently, on a connection each. The caller must hold none."""
+    """Read the parts concurrently, on a connection each. The caller must hold none."""
 
     async def read_part(fetch: Callable[[AsyncSession], Awaitable[PartT]]) -> PartT:
         async with context.open_session() as db:
@@ -166,25 +183,23 @@ async def build_dashboard(context: AppContext, user: User, project: Project) -> 
     tickets = select_visible_tickets(user).where(Ticket.project_id == project.id)
     todays_tickets = tickets.where(is_ticket_of_today([project]))
     todays_loads = todays_tickets.where(IS_COMPLETED_LOAD)
-    review, average_cycle_seconds, hours, fleets = await asyncio.gather(
+    review, average_cycle_seconds, hours, fleets, outline = await asyncio.gather(
         read_part(lambda db: count_reviews(db, tickets)),
         read_part(lambda db: get_average_cycle_seconds(db, todays_tickets)),
         read_part(lambda db: list_hours(db, project, todays_loads)),
         read_part(lambda db: list_fleet_activity(db, user, project, todays_loads)),
+        read_part(lambda db: get_outline(db, user, project)),
     )
-    async with context.open_session() as db:
-        return DashboardOut(
-            project=await describe_project(db, user, project),
-            date=get_today(project.time_zone),
-            totals=LoadTotalsOut(
-                load_count=sum(hour.load_count for hour in hours),
-                tons=sum((hour.tons for hour in hours), Decimal()),
-                cubic_yards=sum((hour.cubic_yards for hour in hours), Decimal()),
-            ),
-            average_cycle_seconds=average_cycle_seconds,
-            hours=hours,
-            review=review,
-            open_requests=await list_open_requests(db, user, project),
-            fleets=fleets,
-            setup=await get_setup_progress(db, project),
-        )
+    return DashboardOut(
+        **outline._asdict(),
+        date=get_today(project.time_zone),
+        totals=LoadTotalsOut(
+            load_count=sum(hour.load_count for hour in hours),
+            tons=sum((hour.tons for hour in hours), Decimal()),
+            cubic_yards=sum((hour.cubic_yards for hour in hours), Decimal()),
+        ),
+        average_cycle_seconds=average_cycle_seconds,
+        hours=hours,
+        review=review,
+        fleets=fleets,
+    )

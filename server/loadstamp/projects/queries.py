@@ -87,7 +87,7 @@ async def list_active_trucks(
     )
     trucks: defaultdict[UUID, list[ActiveTruckOut]] = defaultdict(list)
     for row in rows:
-        trucks[row.project_id].append(ActiveTruckOut.model_validate(row))
+        trucks[row.project_id].append(ActiveTruckOut.model_validate(row._asdict()))
     return trucks
 
 

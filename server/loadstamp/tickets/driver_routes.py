@@ -1,6 +1,7 @@
+from collections.abc import AsyncIterator
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, Depends, UploadFile
 
 from loadstamp.auth.dependencies import UploadingUser
 from loadstamp.dependencies import ClockOffset, Context, Database
@@ -16,7 +17,15 @@ MAX_PHOTO_BODY_BYTES = (MAX_PHOTO_MEGABYTES + 1) * MEGABYTE
 router = APIRouter(prefix="/tickets")
 
 
-@router.post("", status_code=201)
+async def hold_write_slot(context: Context) -> AsyncIterator[None]:
+    async with context.ticket_write_slots:
+        yield
+
+
+WRITE_SLOT = Depends(hold_write_slot, scope="function")
+
+
+@router.post("", status_code=201, dependencies=[WRITE_SLOT])
 async def create_ticket(
     context: Context, db: Database, driver: UploadingUser, body: TicketCreate, offset: ClockOffset
 ) -> TicketOut:
@@ -24,7 +33,7 @@ async def create_ticket(
     return await fetch_ticket(db, body.id)
 
 
-@router.post("/{ticket_id}/dump")
+@router.post("/{ticket_id}/dump", dependencies=[WRITE_SLOT])
 async def complete_dump(
     context: Context,
     db: Database,
@@ -37,7 +46,7 @@ async def complete_dump(
     return await fetch_ticket(db, ticket_id)
 
 
-@router.post("/{ticket_id}/not-dumped")
+@router.post("/{ticket_id}/not-dumped", dependencies=[WRITE_SLOT])
 async def report_not_dumped(
     context: Context,
     db: Database,

@@ -82,6 +82,8 @@ async def fill_load(
 
 async def insert_ticket(db: AsyncSession, ticket: Ticket) -> None:
     """Take the project's next number. Its row lock lasts until the commit, so none is skipped."""
+    # Waiters get this lock in order. The row lock alone starves some of them in a burst.
+    await acquire_advisory_lock(db, f"numbers:{ticket.project_id}")
     numbers = await db.scalars(TAKE_TICKET_NUMBER, {"project_id": ticket.project_id})
     ticket.number = numbers.one()
     db.add(ticket)

@@ -1,11 +1,10 @@
-"""Re-encodes uploaded photos. This blocks, so callers run it in a thread."""
+"""Re-encodes uploaded photos. Pillow is imported inside functions, for the child process alone."""
 
+import asyncio
 from io import BytesIO
-from typing import BinaryIO
+from typing import Protocol
 
-from PIL import Image, ImageOps
-
-from loadstamp.errors import InvalidInputError
+from loadstamp.process_pool import ProcessPool
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 25_000_000
@@ -13,31 +12,45 @@ MAX_SIZE = (2048, 2048)
 JPEG_QUALITY = 85
 
 
-def flatten_to_rgb(image: Image.Image) -> Image.Image:
-    """Return a copy without metadata, in which transparent areas are white."""
-    flat_image = Image.new("RGB", image.size, "white")
-    if image.has_transparency_data:
-        image = image.convert("RGBA")
-        flat_image.paste(image, mask=image)
-    else:
-        flat_image.paste(image)
-    return flat_image
+class InvalidPhotoError(ValueError):
+    pass
 
 
-def encode_clean_jpeg(upload: BinaryIO) -> bytes:
+class Upload(Protocol):
+    async def read(self) -> bytes: ...
+
+
+def encode_clean_jpeg(content: bytes) -> bytes:
     """Return the image upright and within MAX_SIZE, as a JPEG that holds only its pixels."""
+    from PIL import Image, ImageOps
+
     try:
-        with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
+        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             # A large JPEG decodes at a fraction of its size, so the limit applies after this.
             image.draft("RGB", MAX_SIZE)
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise ValueError(f"size {image.size} exceeds {MAX_PIXEL_COUNT} pixels")
             image.thumbnail(MAX_SIZE)
-            ImageOps.exif_transpose(image, in_place=True)
-            clean_image = flatten_to_rgb(image)
+            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:
         message = f"photo must be a complete JPEG, PNG or WebP of at most {MAX_PIXEL_COUNT} pixels."
-        raise InvalidInputError("invalid_photo", message) from error
+        raise InvalidPhotoError(message) from error
+    # A new image carries no metadata, and gives transparent areas a background.
+    clean_image = Image.new("RGB", upright_image.size, "white")
+    clean_image.paste(upright_image, mask=upright_image)
     output = BytesIO()
     clean_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+class PhotoEncoder(ProcessPool):
+    """Encodes in a child process, because one upload can decode to hundreds of megabytes."""
+
+    def __init__(self) -> None:
+        super().__init__(process_count=1)
+        self._lock = asyncio.Lock()
+
+    async def encode_upload(self, upload: Upload) -> bytes:
+        """Raises InvalidPhotoError. Only the upload whose turn has come is read into memory."""
+        async with self._lock:
+            return await self.run_function(encode_clean_jpeg, await upload.read())

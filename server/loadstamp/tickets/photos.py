@@ -1,5 +1,4 @@
 import asyncio
-from concurrent.futures import ThreadPoolExecutor
 from hashlib import sha256
 from uuid import UUID
 
@@ -14,14 +13,11 @@ from loadstamp.models.accounts import User
 from loadstamp.models.tickets import TicketAction
 from loadstamp.tickets.hauling import select_driven_tickets
 from loadstamp.tickets.lifecycle import commit_tickets, revise_ticket
-from loadstamp.tickets.photo_encoding import encode_clean_jpeg
+from loadstamp.tickets.photo_encoding import InvalidPhotoError
 from loadstamp.tickets.records import build_facts
 
 MEGABYTE = 1024 * 1024
 MAX_PHOTO_MEGABYTES = 10
-
-# One photo at a time: decoding takes tens of megabytes, which the allocator keeps for each thread.
-photo_executor = ThreadPoolExecutor(max_workers=1)
 
 
 async def attach_photo(
@@ -34,7 +30,10 @@ async def attach_photo(
         raise InvalidInputError("photo_too_large", message, {"maxMegabytes": MAX_PHOTO_MEGABYTES})
     # Returns the connection to the pool while the image decodes.
     await db.commit()
-    content = await asyncio.wrap_future(photo_executor.submit(encode_clean_jpeg, upload.file))
+    try:
+        content = await context.photo_encoder.encode_upload(upload)
+    except InvalidPhotoError as error:
+        raise InvalidInputError("invalid_photo", str(error)) from error
     photo_sha256 = sha256(content).hexdigest()
 
     ticket = await get_visible(db, select_driven_tickets(driver), ticket_id, lock=True)

@@ -1,29 +1,3 @@
-import pytest
-from sqlalchemy import Engine, event
-
-from loadstamp.notifications.gateway import StoredPushGateway
-
-
-@pytest.fixture
-def count_queries(context, monkeypatch):
-    """Return a function that posts, with the production push gateway, and counts the queries."""
-    gateway = StoredPushGateway(context.open_session, context.publisher)
-    monkeypatch.setattr(context.push, "send_batch", gateway.send_batch)
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    async def count_queries(client, path, body=None):
-        statements.clear()
-        (await client.post(path, json=body)).raise_for_status()
-        return len(statements)
-
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    yield count_queries
-    event.remove(Engine, "before_cursor_execute", record_statement)
-
-
 async def test_assigning_more_trucks_adds_no_query(
     dispatcher, create_request, create_pairing, count_queries
 ):

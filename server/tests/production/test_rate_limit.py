@@ -1,3 +1,4 @@
+import weakref
 from datetime import UTC, datetime
 
 import pytest
@@ -64,3 +65,19 @@ async def test_socket_message_over_the_limit_is_delayed_and_not_dropped(monkeypa
         {"type": "websocket", "client": ("127.0.0.1", 1), "headers": []}, receive_message, None
     )
     assert events == ["message", "message", 45, "message"]
+
+
+async def test_closed_socket_is_not_kept_in_memory():
+    async def receive_message():
+        return "message"
+
+    async def read_message(scope, receive, send):
+        await receive()
+
+    app = RateLimitMiddleware(read_message, session_limit=2, address_limit=4)
+    scope = {"type": "websocket", "client": ("127.0.0.1", 1), "headers": []}
+    await app(scope, receive_message, None)
+    reference = weakref.ref(receive_message)
+    del receive_message
+
+    assert reference() is None

@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from loadstamp.jobs import PERIODIC_JOBS, PeriodicJob
-from loadstamp.worker import create_cron_job
+from loadstamp.scheduler import create_cron_job
 
 
 @pytest.mark.parametrize("job", PERIODIC_JOBS, ids=lambda job: job.run.__name__)

@@ -82,6 +82,13 @@ class Phone:
             for step in (-0.5, *range(26))
         ]
 
+    def build_ping_upload(self, *minutes):
+        pings = [ping for minute in minutes for ping in self.build_pings(minute)]
+        return {
+            "assignmentId": str(self.assignment.id),
+            "pings": [ping | {"recorded_at": ping["recorded_at"].isoformat()} for ping in pings],
+        }
+
     async def post(self, path, body, clock_offset=timedelta(0)):
         headers = {"Device-Time": (get_now() + clock_offset).isoformat()}
         return await self.client.post(path, json=body, headers=headers)

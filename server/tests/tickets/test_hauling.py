@@ -6,6 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from loadstamp.clock import get_now
+from loadstamp.locks import acquire_advisory_lock
 from loadstamp.models.accounts import Role
 from loadstamp.models.dispatch import AssignmentState
 from loadstamp.models.fleets import TruckVersion
@@ -268,3 +269,16 @@ async def test_change_reaches_watchers_and_the_driver_but_no_other_fleet(
         payload = await socket.wait_for_event("ticket:changed")
         assert payload == {"projectId": str(job.project.id), "ticketId": ticket["id"]}
     assert await other_fleet_socket.collect_events() == []
+
+
+async def test_burst_of_loads_leaves_connections_for_other_requests(phone, manager, context, job):
+    load, request_count = phone.build_load(), 2 * context.engine.pool.size()
+    async with context.open_session() as db:
+        await acquire_advisory_lock(db, f"numbers:{job.project.id}")
+        burst = asyncio.gather(*(phone.post("/tickets", load) for _ in range(request_count)))
+        await asyncio.wait([burst], timeout=1)
+
+        response = await manager.client.get("/me")
+
+    await burst
+    assert response.status_code == 200

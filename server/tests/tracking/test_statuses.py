@@ -51,6 +51,20 @@ async def test_future_status_does_not_block_the_next(job, phone, list_statuses):
     assert (await list_statuses())[0]["status"] == "loaded"
 
 
+async def test_status_without_a_position_keeps_the_marker(job, phone, list_statuses):
+    await post_status(phone, job.assignment, "on_site", get_past_time(minutes=1), lat=41.8, lng=-88)
+    await post_status(phone, job.assignment, "loaded", lat=0, lng=0)
+    [status] = await list_statuses()
+    assert (status["status"], status["lat"], status["lng"]) == ("loaded", 41.8, -88)
+
+
+async def test_status_older_than_a_ping_changes_only_the_status(job, phone, list_statuses):
+    await post_pings(phone, job.assignment, build_ping(lat=41.9))
+    await post_status(phone, job.assignment, "on_site", get_past_time(minutes=1), lat=41.8, lng=-88)
+    [status] = await list_statuses()
+    assert (status["status"], status["lat"]) == ("on_site", 41.9)
+
+
 async def test_late_work_leaves_the_next_drivers_status(
     factory, job, phone, sign_in, connect_socket, list_statuses
 ):
