@@ -7,10 +7,6 @@ body {
   /* With `anywhere`, WeasyPrint measures each letter, which takes seconds. */
   overflow-wrap: break-word;
 }
-dl,
-dd {
-  min-width: 0;
-}
 /* The height of the page's content area. The photo takes whatever the text leaves. */
 main {
   position: relative;
@@ -64,20 +60,30 @@ header {
   background: #fef3c7;
   color: #92400e;
 }
-.columns {
-  display: flex;
-  gap: 10mm;
+/* Floats, because WeasyPrint lays out each level of nested flex boxes several times. */
+.columns,
+.row {
+  display: flow-root;
 }
 .columns dl {
-  flex: 1;
+  float: left;
+  width: 87mm;
+}
+.columns dl + dl {
+  float: right;
 }
 .row {
   padding: 4pt 0;
 }
+dt {
+  float: left;
+  width: 36%;
+}
+dd {
+  float: right;
+  width: 60%;
+}
 .photo {
   flex: 1;
   background: center / contain no-repeat;
-}
-dt {
-  flex-basis: 36%;
 }
