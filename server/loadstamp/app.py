@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 import socketio
 from fastapi import FastAPI
+from starlette.formparsers import MultiPartParser
 from starlette.types import ASGIApp
 
 from loadstamp.auth.router import router as auth_router
@@ -26,6 +27,8 @@ from loadstamp.tracking.router import router as tracking_router
 from loadstamp.users.router import router as users_router
 
 MAX_BODY_BYTES = 1024 * 1024
+# A larger upload goes to a temporary file, so that a burst of photos does not fill memory.
+MultiPartParser.spool_max_size = 32 * 1024
 
 # Routes are matched in this order, so the most frequent requests come first.
 ROUTERS = (
