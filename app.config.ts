@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Loadstamp',
   slug: 'loadstamp',
   scheme: 'loadstamp',
-  version: '1.0.0',
+  version: '1.0.1',
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',

@@ -58,7 +58,7 @@ def create_api() -> FastAPI:
     """Create the HTTP routes without resources, which is enough to export the OpenAPI file."""
     app = FastAPI(
         title="Loadstamp",
-        version="1.0.0",
+        version="1.0.1",
         lifespan=manage_lifespan,
         max_body_size=MAX_BODY_BYTES,
         responses={"4XX": {"model": ErrorBody}},

@@ -19,7 +19,7 @@ from loadstamp.tickets.tracks import TRACK_MARGIN, extend_tracks
 from loadstamp.tickets.versions import fetch_haul_versions
 
 ASSIGNMENT_SHIFTS = select(Shift).where(is_in_parameter(Shift.assignment_id, "assignment_ids"))
-# Every statement that locks several tickets does so in this order, which rules out a deadlock.
+# Bulk approval and invoicing lock tickets in this order too, which rules out a deadlock.
 LOCKED_TICKETS = (
     select(Ticket)
     .order_by(Ticket.id)

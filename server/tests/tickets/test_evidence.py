@@ -2,10 +2,11 @@ import asyncio
 from datetime import timedelta
 from unittest.mock import Mock
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from loadstamp.models.accounts import Role
 from loadstamp.models.projects import SiteType
+from loadstamp.models.tickets import TicketTrack
 from loadstamp.models.tracking import Ping
 from loadstamp.tracking.position_publisher import PositionPublisher
 from tests.tickets.hauls import create_image, get_body, get_flag_codes
@@ -74,6 +75,16 @@ async def test_backdated_shift_end_flags_a_later_load(phone, manager, dispatcher
     get_body(await dispatcher.client.post(path, json={"endedAt": phone.format_time(-15)}))
 
     assert get_flag_codes(await manager.get_detail(ticket)) == ["outside_shift"]
+
+
+async def test_stored_track_holds_the_exact_time_of_each_ping(phone, factory):
+    phone.origin += timedelta(microseconds=123_457)
+    await phone.file_ticket()
+
+    [track] = await factory.list_rows(select(TicketTrack))
+    assert [point[0] for point in track.points] == [
+        ping["recorded_at"].timestamp() for ping in phone.build_pings()
+    ]
 
 
 async def test_track_outlives_the_raw_pings(phone, manager, context):
